@@ -1,0 +1,7 @@
+import type { CallableContracts } from '../callableContract';
+
+export const authoringCallables = {} as const satisfies CallableContracts;
+
+export type AuthoringResponses = Record<never, never>;
+
+export type AuthoringErrorCode = never;

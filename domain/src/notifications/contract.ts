@@ -1,0 +1,7 @@
+import type { CallableContracts } from '../callableContract';
+
+export const notificationCallables = {} as const satisfies CallableContracts;
+
+export type NotificationResponses = Record<never, never>;
+
+export type NotificationErrorCode = never;

@@ -1,0 +1,7 @@
+import type { CallableContracts } from '../callableContract';
+
+export const parentCallables = {} as const satisfies CallableContracts;
+
+export type ParentResponses = Record<never, never>;
+
+export type ParentErrorCode = never;

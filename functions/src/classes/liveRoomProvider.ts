@@ -1,0 +1,3 @@
+export type LiveRoomProvider = Record<never, never>;
+
+export const unconfiguredLiveRoomProvider: LiveRoomProvider = {};

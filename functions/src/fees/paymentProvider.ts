@@ -1,0 +1,3 @@
+export type PaymentProvider = Record<never, never>;
+
+export const unconfiguredPaymentProvider: PaymentProvider = {};

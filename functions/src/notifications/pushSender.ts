@@ -1,0 +1,3 @@
+export type PushSender = Record<never, never>;
+
+export const unconfiguredPushSender: PushSender = {};

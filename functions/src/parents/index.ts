@@ -1,0 +1,3 @@
+import type { FunctionArea } from '../common/types';
+
+export const parentArea: FunctionArea = { callables: {} };

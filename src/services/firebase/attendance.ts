@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type AttendanceService = Record<never, never>;
+
+export function createAttendanceService(_client: FirebaseClient): AttendanceService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type BatchService = Record<never, never>;
+
+export function createBatchService(_client: FirebaseClient): BatchService {
+  return {};
+}

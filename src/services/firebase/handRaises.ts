@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type HandRaiseService = Record<never, never>;
+
+export function createHandRaiseService(_client: FirebaseClient): HandRaiseService {
+  return {};
+}

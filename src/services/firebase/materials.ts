@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type MaterialService = Record<never, never>;
+
+export function createMaterialService(_client: FirebaseClient): MaterialService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type NotificationService = Record<never, never>;
+
+export function createNotificationService(_client: FirebaseClient): NotificationService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type PlaybackPositionService = Record<never, never>;
+
+export function createPlaybackPositionService(_client: FirebaseClient): PlaybackPositionService {
+  return {};
+}

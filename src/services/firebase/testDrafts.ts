@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type TestDraftService = Record<never, never>;
+
+export function createTestDraftService(_client: FirebaseClient): TestDraftService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { FirebaseClient } from './client';
+
+export type TestReportService = Record<never, never>;
+
+export function createTestReportService(_client: FirebaseClient): TestReportService {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type LiveRoom = Record<never, never>;
+
+export const unconfiguredLiveRoom: LiveRoom = {};

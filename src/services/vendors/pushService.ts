@@ -1,0 +1,3 @@
+export type PushService = Record<never, never>;
+
+export const unconfiguredPushService: PushService = {};
