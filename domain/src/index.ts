@@ -2,6 +2,7 @@ export * from './callableContract';
 export * from './callables';
 export * from './collections';
 export * from './errors';
+export * from './media';
 export * from './time';
 export * from './validation';
 
