@@ -1,0 +1,3 @@
+import type { SeedContext } from './types';
+
+export async function seedDeletion(_context: SeedContext): Promise<void> {}

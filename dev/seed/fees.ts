@@ -1,0 +1,3 @@
+import type { SeedContext } from './types';
+
+export async function seedFees(_context: SeedContext): Promise<void> {}
