@@ -1,6 +1,66 @@
-import { Router } from 'express';
+import { json, Router } from 'express';
+import { z } from 'zod';
 import type { FakeServerContext } from '../types';
+import { createDiskStore, getFileName } from './diskStore';
 
-export function createMediaRouter(_context: FakeServerContext): Router {
-  return Router();
+const pathsSchema = z.object({ paths: z.array(z.string()) });
+const prefixSchema = z.object({ pathPrefix: z.string().min(1) });
+const failureSchema = prefixSchema.extend({ skipCount: z.number().int().nonnegative() });
+
+export function createMediaRouter({
+  dataDirectory,
+}: Pick<FakeServerContext, 'dataDirectory'>): Router {
+  const store = createDiskStore(dataDirectory);
+  const skipCountsByPrefix = new Map<string, number>();
+  const router = Router();
+
+  function consumeScheduledFailure(mediaPath: string): boolean {
+    for (const [pathPrefix, skipCount] of skipCountsByPrefix) {
+      if (!mediaPath.startsWith(pathPrefix)) continue;
+      if (skipCount === 0) return skipCountsByPrefix.delete(pathPrefix);
+      skipCountsByPrefix.set(pathPrefix, skipCount - 1);
+    }
+    return false;
+  }
+
+  router.put('/files/*segments', async (request, response) => {
+    const mediaPath = request.params.segments.join('/');
+    if (consumeScheduledFailure(mediaPath)) {
+      response.sendStatus(503);
+      return;
+    }
+    const mimeType = request.get('Content-Type') ?? 'application/octet-stream';
+    await store.writeFile(mediaPath, mimeType, request);
+    response.sendStatus(204);
+  });
+
+  router.get('/files/*segments', (request, response) => {
+    const file = store.findFile(request.params.segments.join('/'));
+    if (file)
+      response.type(file.mimeType).sendFile(getFileName(file.path), { root: dataDirectory });
+    else response.sendStatus(404);
+  });
+
+  router.post('/list-files', json(), (request, response) => {
+    response.json(store.listFiles(prefixSchema.parse(request.body).pathPrefix));
+  });
+
+  router.post('/remove-files', json(), (request, response) => {
+    pathsSchema.parse(request.body).paths.forEach(store.removeFile);
+    response.sendStatus(204);
+  });
+
+  router.post('/remove-directory', json(), (request, response) => {
+    const files = store.listFiles(prefixSchema.parse(request.body).pathPrefix);
+    files.forEach(file => store.removeFile(file.path));
+    response.sendStatus(204);
+  });
+
+  router.post('/fail-upload', json(), (request, response) => {
+    const { pathPrefix, skipCount } = failureSchema.parse(request.body);
+    skipCountsByPrefix.set(pathPrefix, skipCount);
+    response.sendStatus(204);
+  });
+
+  return router;
 }
