@@ -1,14 +1,28 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
-import { documentIdSchema } from '../validation';
-import { MAX_OPTION_COUNT, type Attempt, type Question, type TestSection } from './types';
+import { createOptionalTextSchema, documentIdSchema } from '../validation';
+import type { RegradePreview } from './regrade';
+import type { StudentResult } from './studentResults';
+import {
+  MAX_EXPLANATION_LENGTH,
+  MAX_OPTION_COUNT,
+  type Attempt,
+  type Question,
+  type TestSection,
+} from './types';
 
-const answerSchema = z
+const optionIndexSchema = z
   .number()
   .int()
   .min(0)
-  .max(MAX_OPTION_COUNT - 1)
-  .nullable();
+  .max(MAX_OPTION_COUNT - 1);
+
+const keyChangeSchema = z.object({
+  testId: documentIdSchema,
+  questionId: documentIdSchema,
+  correctIndexes: z.array(optionIndexSchema).min(1).max(MAX_OPTION_COUNT),
+  isBonus: z.boolean(),
+});
 
 export const testCallables = {
   startAttempt: {
@@ -20,12 +34,20 @@ export const testCallables = {
     requestSchema: z.object({
       testId: documentIdSchema,
       deviceId: documentIdSchema,
-      answers: z.record(answerSchema),
+      answers: z.record(optionIndexSchema.nullable()),
       flags: z.record(z.boolean()),
       timeSpentMs: z.record(z.number().int().min(0)),
     }),
   },
   finalizeAttempt: { access: ['student'], requestSchema: z.object({ testId: documentIdSchema }) },
+  listTestResults: { access: ['teacher'], requestSchema: z.object({ testId: documentIdSchema }) },
+  previewRegrade: { access: ['teacher'], requestSchema: keyChangeSchema },
+  regradeQuestion: {
+    access: ['teacher'],
+    requestSchema: keyChangeSchema.extend({
+      explanation: createOptionalTextSchema(MAX_EXPLANATION_LENGTH),
+    }),
+  },
 } as const satisfies CallableContracts;
 
 export interface TestResponses {
@@ -40,6 +62,8 @@ export interface TestResponses {
   submitAttempt: { attempt: Attempt };
   finalizeAttempt:
     { outcome: 'finalized'; attempt: Attempt } | { outcome: 'not_due'; serverTime: number };
+  listTestResults: { results: StudentResult[] };
+  previewRegrade: RegradePreview;
 }
 
 export type TestErrorCode = 'test_not_open' | 'test_closed' | 'device_inactive';

@@ -1,6 +1,7 @@
 export const MAX_QUESTION_COUNT = 300;
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
+export const MAX_EXPLANATION_LENGTH = 2000;
 
 export type ReviewPolicy = 'after_close' | 'after_submit';
 
@@ -79,6 +80,8 @@ export interface AnswerKey {
   keys: Record<string, QuestionKey>;
   /** Keyed by question ID. Null until the test is ranked. */
   statistics: Record<string, QuestionStatistics> | null;
+  /** The `keyVersion` of each question's last regrade. Absent until the first regrade. */
+  regradeVersions?: Record<string, number>;
 }
 
 /** The chosen option index by question ID. Null is a cleared answer. */
@@ -135,6 +138,9 @@ export interface Attempt {
   correctCount: number | null;
   wrongCount: number | null;
   unansweredCount: number | null;
+  /** The version of the key that produced the score. */
+  keyVersion: number | null;
+  /** Null until the key is released: a subject with few questions would reveal their key. */
   subjectScores: SubjectScore[] | null;
 
   // Null until the test is ranked.
