@@ -1,4 +1,4 @@
-import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectAuthEmulator, signInWithCustomToken, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient, type FirebaseClient } from '../src/services/firebase/client';
@@ -23,4 +23,13 @@ export function createEmulatorClient({
   connectFirestoreEmulator(client.firestore, address.host, getPort(address, 'firestore'));
   connectFunctionsEmulator(client.functions, address.host, getPort(address, 'functions'));
   return client;
+}
+
+/** Needs no password: the Auth emulator accepts plain JSON as a custom token. */
+export async function signInAsUser(
+  { auth }: FirebaseClient,
+  userId: string,
+  claims?: Record<string, unknown>,
+): Promise<void> {
+  await signInWithCustomToken(auth, JSON.stringify({ uid: userId, claims }));
 }

@@ -1,0 +1,112 @@
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import { context as createBuildContext } from 'esbuild';
+import { createBundleOptions, writeManifest } from '../../scripts/functionsBundle';
+import { getFunctionUrl, type StackAddress } from '../addresses';
+import { postJson } from '../fakes/postJson';
+import { waitUntil } from '../waitUntil';
+import { EMULATOR_NAMES } from './emulatorConfig';
+import { runWithoutTriggers, startEmulators } from './emulators';
+import { getStackEnvironment } from './environment';
+import { watchFragments } from './firestoreFragments';
+import { addCleanup } from './lifecycle';
+import { getStackPaths, ROOT_DIRECTORY } from './paths';
+import { assertEmulatorPrerequisites, assertPortsFree, isListening } from './prerequisites';
+import { getScriptCommand, runProcess, startService } from './processes';
+
+const DEV_SERVER_SCRIPT = 'dev/server/index.ts';
+const DEV_SERVER_TIMEOUT_MS = 120_000;
+const DEFAULT_HEAP_MB = 640;
+/** Places a throwaway stack beside the development stack of the same LAMPLIGHT_PORT_OFFSET. */
+const THROWAWAY_PORT_OFFSET = 20;
+
+interface StackOptions {
+  /** Saves the data on exit, and reloads the server code when it changes. */
+  isPersistent: boolean;
+  shouldReset: boolean;
+  shouldSeed: boolean;
+  heapMb?: number;
+}
+
+export interface Stack {
+  address: StackAddress;
+  /** The Firebase CLI, which is the parent of the Firestore emulator and the functions process. */
+  emulatorProcessId: number;
+}
+
+async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {
+  writeManifest(outputDirectory);
+  const entryPoint = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts');
+  const buildContext = await createBuildContext(createBundleOptions(entryPoint, outputDirectory));
+  addCleanup(() => buildContext.dispose());
+  await buildContext.rebuild();
+  if (shouldWatch) {
+    await buildContext.watch();
+  }
+}
+
+async function startDevServer(address: StackAddress, shouldWatch: boolean): Promise<void> {
+  startService(
+    'The dev server',
+    shouldWatch
+      ? ['tsx', 'watch', '--clear-screen=false', DEV_SERVER_SCRIPT]
+      : getScriptCommand(DEV_SERVER_SCRIPT),
+    { env: getStackEnvironment(address) },
+  );
+  await waitUntil(() => isListening(address, 'devServer'), DEV_SERVER_TIMEOUT_MS);
+}
+
+/** Starts the emulators and the dev server. They stop when the command exits. */
+export async function startStack(
+  address: StackAddress,
+  { isPersistent, shouldReset, shouldSeed, heapMb = DEFAULT_HEAP_MB }: StackOptions,
+): Promise<Stack> {
+  assertEmulatorPrerequisites();
+  await assertPortsFree(address, [
+    ...EMULATOR_NAMES,
+    'firestoreWebsocket',
+    'inspector',
+    'devServer',
+  ]);
+
+  const { dataDirectory, exportDirectory, functionsDirectory } = getStackPaths(address);
+  const removeData = () => rmSync(dataDirectory, { recursive: true, force: true });
+  const isEmpty = shouldReset || !existsSync(exportDirectory);
+  if (isEmpty) {
+    removeData();
+    mkdirSync(dataDirectory, { recursive: true });
+  }
+  // An interrupted first start must not leave an export that passes for seeded data.
+  let shouldKeepData = !isEmpty;
+  addCleanup(() => shouldKeepData || removeData());
+
+  console.log('Starting the emulators...');
+  watchFragments();
+  await buildFunctions(functionsDirectory, isPersistent);
+  const cliProcess = await startEmulators(address, { isPersistent, heapMb });
+
+  if (isEmpty && shouldSeed) {
+    console.log('Seeding...');
+    await runWithoutTriggers(address, () =>
+      runProcess(getScriptCommand('dev/commands/seed.ts'), { env: getStackEnvironment(address) }),
+    );
+  }
+  shouldKeepData = isPersistent;
+
+  await Promise.all([
+    startDevServer(address, isPersistent),
+    // The first call loads the functions bundle.
+    postJson(getFunctionUrl(address, 'getServerTime'), { data: {} }).catch(() => undefined),
+  ]);
+  return { address, emulatorProcessId: cliProcess.pid! };
+}
+
+/** Starts a stack with its own ports and no saved data, and points child processes at it. */
+export async function startThrowawayStack(
+  baseAddress: StackAddress,
+  options: Pick<StackOptions, 'shouldSeed' | 'heapMb'>,
+): Promise<Stack> {
+  const address = { ...baseAddress, portOffset: baseAddress.portOffset + THROWAWAY_PORT_OFFSET };
+  Object.assign(process.env, getStackEnvironment(address));
+  return startStack(address, { ...options, isPersistent: false, shouldReset: true });
+}

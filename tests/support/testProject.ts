@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { getOrigin, type PortName } from '../../dev/addresses';
+import { readStackAddress } from '../../dev/stack/environment';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+
+// The emulators keep each project ID's data apart, and run triggers only for the stack's own ID.
+
+export function createUniqueId(prefix: string): string {
+  return `${prefix}-${randomBytes(6).toString('hex')}`;
+}
+
+export function readRules(): string {
+  return readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8');
+}
+
+async function requestEmulator(name: PortName, resource: string, init: RequestInit): Promise<void> {
+  const url = `${getOrigin(readStackAddress(), name)}/emulator/v1/projects/${resource}`;
+  const response = await fetch(url, { ...init, headers: { Authorization: 'Bearer owner' } });
+  const responseText = await response.text();
+  if (!response.ok) {
+    throw new Error(`${init.method} ${url} returned status ${response.status}: ${responseText}`);
+  }
+}
+
+export function loadRules(projectId: string): Promise<void> {
+  return requestEmulator('firestore', `${projectId}:securityRules`, {
+    method: 'PUT',
+    body: JSON.stringify({ rules: { files: [{ content: readRules() }] } }),
+  });
+}
+
+export async function clearProject(projectId: string): Promise<void> {
+  await Promise.all([
+    requestEmulator('firestore', `${projectId}/databases/(default)/documents`, {
+      method: 'DELETE',
+    }),
+    requestEmulator('auth', `${projectId}/accounts`, { method: 'DELETE' }),
+  ]);
+}
