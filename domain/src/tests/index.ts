@@ -5,6 +5,7 @@ export * from './ranking';
 export * from './regrade';
 export * from './report';
 export * from './responses';
+export * from './resultsCsv';
 export * from './scoring';
 export * from './studentResults';
 export * from './timing';
