@@ -1,0 +1,21 @@
+/* One family per file name, as on Android. */
+
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../../src/assets/fonts/Poppins-Regular.ttf');
+}
+
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../../src/assets/fonts/Poppins-Medium.ttf');
+}
+
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Poppins-Bold;
+  src: url('../../src/assets/fonts/Poppins-Bold.ttf');
+}

@@ -1,0 +1,14 @@
+import type { KeyValueStorage } from '../../../src/services/device';
+
+export function createDeviceStorage(deviceId: string): KeyValueStorage {
+  const prefix = `lamplight-storage:${deviceId}:`;
+  return {
+    getItem: async key => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async key => localStorage.removeItem(prefix + key),
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => key.slice(prefix.length)),
+  };
+}

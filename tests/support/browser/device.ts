@@ -1,0 +1,56 @@
+import type { BrowserContext, Page, Route } from '@playwright/test';
+import { switchOffline } from '../../../dev/preview/phoneControls';
+
+/** The emulators and the fakes, as the preview addresses them. */
+export const BACKEND_URL_PATTERN = /^http:\/\/\w+\.localhost:/;
+
+/** One phone: a browser context with its own storage and sign-in. */
+export interface Device {
+  page: Page;
+  /** `null` signs out. */
+  switchUser(user: { id: string } | null): Promise<void>;
+  /** Also works while the app is closed, and lasts through a restart. */
+  goOffline(): Promise<void>;
+  goOnline(): Promise<void>;
+  /** Kills the app. Only its storage remains. */
+  closeApp(): Promise<void>;
+  /** Starts the app, killing it first if it is running. */
+  restartApp(): Promise<void>;
+  /** Changes what `AppState` reports. Timers keep running. */
+  setAppState(appState: 'active' | 'background'): Promise<void>;
+}
+
+function abortRequest(route: Route): Promise<void> {
+  return route.abort('internetdisconnected');
+}
+
+function setVisibilityState(value: string): void {
+  Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+/** Returns a device whose app has not started yet. */
+export async function createDevice(context: BrowserContext, previewUrl: string): Promise<Device> {
+  const page = await context.newPage();
+  return {
+    page,
+    switchUser: user => page.evaluate(userId => window.switchUser(userId), user?.id ?? null),
+    async goOffline() {
+      await page.evaluate(switchOffline, true);
+      // The switch cuts fetch and XMLHttpRequest. This also cuts images and videos.
+      await page.route(BACKEND_URL_PATTERN, abortRequest);
+    },
+    async goOnline() {
+      await page.unroute(BACKEND_URL_PATTERN, abortRequest);
+      await page.evaluate(switchOffline, false);
+    },
+    async closeApp() {
+      await page.goto(`${previewUrl}closed.html`);
+    },
+    async restartApp() {
+      await page.goto(`${previewUrl}phone.html`);
+    },
+    setAppState: appState =>
+      page.evaluate(setVisibilityState, appState === 'active' ? 'visible' : 'hidden'),
+  };
+}

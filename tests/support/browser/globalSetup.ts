@@ -1,0 +1,10 @@
+import { readStackAddress } from '../../../dev/stack/environment';
+import { assertStackRunning } from '../../../dev/stack/prerequisites';
+import { servePreviewBuild } from './servePreviewBuild';
+
+export default async function setUpBrowserTests(): Promise<() => Promise<void>> {
+  await assertStackRunning(readStackAddress());
+  const previewServer = await servePreviewBuild();
+  process.env.LAMPLIGHT_PREVIEW_URL = previewServer.url;
+  return previewServer.close;
+}

@@ -1,0 +1,59 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from '@playwright/test';
+import { readStackAddress } from '../../dev/stack/environment';
+import { fetchLastSms } from '../../dev/fakes/sms/client';
+import { waitUntil } from '../../dev/waitUntil';
+import { createStackBackend, type Backend } from './backend';
+import { createDevice, type Device } from './browser/device';
+
+export { expect, waitUntil, type Device };
+
+/** Opens the app on a new device, signed in as `user`, or signed out without one. */
+export type OpenDevice = (
+  user?: { id: string } | null,
+  options?: BrowserContextOptions,
+) => Promise<Device>;
+
+export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backend }>({
+  backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, use) => {
+      const backend = createStackBackend();
+      await use(backend);
+      await backend.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  openDevice: async ({ browser }, use) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: string[] = [];
+
+    await use(async (user, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', event =>
+        uncaughtErrors.push(event.error().stack || event.error().message),
+      );
+      const device = await createDevice(context, process.env.LAMPLIGHT_PREVIEW_URL!);
+      await device.restartApp();
+      if (user) {
+        await device.switchUser(user);
+      }
+      return device;
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
+  },
+});
+
+/** Waits for a code sent to `phone` (`+91` and ten digits), and returns the latest. */
+export async function getSmsCode(phone: string): Promise<string> {
+  const message = await waitUntil(() => fetchLastSms(readStackAddress(), phone));
+  return message.code;
+}
