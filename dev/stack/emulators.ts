@@ -44,7 +44,7 @@ function followOutput(cliProcess: ChildProcess, logFile: string): Promise<void> 
 export async function startEmulators(
   address: StackAddress,
   { isPersistent, heapMb }: EmulatorOptions,
-): Promise<ChildProcess> {
+): Promise<void> {
   const { configFile, exportDirectory, logDirectory } = getStackPaths(address);
   const logFile = path.join(logDirectory, 'emulators.log');
   rmSync(logDirectory, { recursive: true, force: true });
@@ -70,7 +70,6 @@ export async function startEmulators(
     },
   );
   await followOutput(cliProcess, logFile);
-  return cliProcess;
 }
 
 export async function runWithoutTriggers(

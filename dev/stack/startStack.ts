@@ -28,12 +28,6 @@ interface StackOptions {
   heapMb?: number;
 }
 
-export interface Stack {
-  address: StackAddress;
-  /** The Firebase CLI, which is the parent of the Firestore emulator and the functions process. */
-  emulatorProcessId: number;
-}
-
 async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {
   writeManifest(outputDirectory);
   const entryPoint = path.join(ROOT_DIRECTORY, 'dev/functions/index.ts');
@@ -60,7 +54,7 @@ async function startDevServer(address: StackAddress, shouldWatch: boolean): Prom
 export async function startStack(
   address: StackAddress,
   { isPersistent, shouldReset, shouldSeed, heapMb = DEFAULT_HEAP_MB }: StackOptions,
-): Promise<Stack> {
+): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsFree(address, [
     ...EMULATOR_NAMES,
@@ -83,7 +77,7 @@ export async function startStack(
   console.log('Starting the emulators...');
   watchFragments();
   await buildFunctions(functionsDirectory, isPersistent);
-  const cliProcess = await startEmulators(address, { isPersistent, heapMb });
+  await startEmulators(address, { isPersistent, heapMb });
 
   if (isEmpty && shouldSeed) {
     console.log('Seeding...');
@@ -98,15 +92,14 @@ export async function startStack(
     // The first call loads the functions bundle.
     postJson(getFunctionUrl(address, 'getServerTime'), { data: {} }).catch(() => undefined),
   ]);
-  return { address, emulatorProcessId: cliProcess.pid! };
 }
 
 /** Starts a stack with its own ports and no saved data, and points child processes at it. */
 export async function startThrowawayStack(
   baseAddress: StackAddress,
   options: Pick<StackOptions, 'shouldSeed' | 'heapMb'>,
-): Promise<Stack> {
+): Promise<void> {
   const address = { ...baseAddress, portOffset: baseAddress.portOffset + THROWAWAY_PORT_OFFSET };
   Object.assign(process.env, getStackEnvironment(address));
-  return startStack(address, { ...options, isPersistent: false, shouldReset: true });
+  await startStack(address, { ...options, isPersistent: false, shouldReset: true });
 }
