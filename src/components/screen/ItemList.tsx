@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLoadedData, type LoadState } from '../../hooks/loadState';
+import { spacing } from '../../theme';
+import type { EmptyStateProps } from '../EmptyState';
+import { Column } from '../Layout';
+import { RowSkeleton } from '../Skeleton';
+import { StateView } from '../StateView';
+import { useBottomPadding } from './screenInsets';
+
+interface ItemListProps<Item> {
+  state: LoadState<readonly Item[]>;
+  /** Rows are recycled, so a row must not keep state of its own. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Lets rows of different layouts be recycled separately. */
+  getItemType?: (item: Item) => string;
+  empty: EmptyStateProps;
+  skeleton?: ReactNode;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  hasMore?: boolean;
+  loadMore?: () => void;
+}
+
+/** A Screen's virtualized body, with every load state. Accepts a spread PagedState. */
+export function ItemList<Item extends { id: string }>({
+  state,
+  renderItem,
+  getItemType,
+  empty,
+  skeleton,
+  header,
+  hasMore,
+  loadMore,
+}: ItemListProps<Item>): ReactNode {
+  const paddingBottom = useBottomPadding();
+  return (
+    <FlashList
+      data={getLoadedData(state) ?? []}
+      keyExtractor={item => item.id}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
+      ListEmptyComponent={
+        <StateView state={state} skeleton={skeleton} empty={empty}>
+          {() => null}
+        </StateView>
+      }
+      ListFooterComponent={hasMore ? <RowSkeleton /> : null}
+      onEndReached={loadMore}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      tabIndex={0}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });
