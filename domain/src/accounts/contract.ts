@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
-import { examTargetSchema, nameSchema, OTP_LENGTH, phoneSchema } from './schemas';
+import { OTP_LENGTH, phoneSchema, profileFormSchema } from './schemas';
 import { LANGUAGES } from './types';
 
 export const accountCallables = {
@@ -12,10 +12,8 @@ export const accountCallables = {
   },
   createProfile: {
     access: 'authenticated',
-    requestSchema: z.object({
+    requestSchema: profileFormSchema.extend({
       role: z.enum(['student', 'parent']),
-      name: nameSchema,
-      examTarget: examTargetSchema.nullable(),
       language: z.enum(LANGUAGES),
     }),
   },

@@ -48,3 +48,17 @@ export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH).transform(na
 );
 
 export const examTargetSchema = z.enum(EXAM_TARGETS);
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'required'),
+});
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const passwordResetSchema = z.object({ email: emailSchema });
+export type Credentials = z.infer<typeof signInSchema>;
+
+export const profileFormSchema = z.object({
+  name: nameSchema,
+  examTarget: examTargetSchema.nullable(),
+});
+export type ProfileForm = z.infer<typeof profileFormSchema>;

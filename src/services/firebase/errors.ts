@@ -35,6 +35,10 @@ export function toAppError(error: unknown): AppError {
   if (details?.code) {
     return new AppError(details.code, message, details.details);
   }
+  // The Functions SDK reports a request that got no response as an internal error with status 0.
+  if (code === 'functions/internal' && message.endsWith('[0]')) {
+    return new AppError('offline', message);
+  }
   return new AppError(ERROR_CODE_BY_FIREBASE_CODE[code] ?? 'unknown', message);
 }
 

@@ -1,3 +1,4 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createFunctionCaller, type CallFunction } from './callables';
 import type { FirebaseClient } from './client';
 import { createAuthService, type AuthService } from './auth';
@@ -25,6 +26,8 @@ import { createDeletionRequestService, type DeletionRequestService } from './del
 
 export interface FirebaseServices {
   callFunction: CallFunction;
+  /** Replaces a connection that may be stale, without waiting for Firestore's retry backoff. */
+  reconnectDatabase(): Promise<void>;
   auth: AuthService;
   users: UserService;
   batches: BatchService;
@@ -52,6 +55,10 @@ export interface FirebaseServices {
 export function createFirebaseServices(client: FirebaseClient): FirebaseServices {
   return {
     callFunction: createFunctionCaller(client),
+    async reconnectDatabase() {
+      await disableNetwork(client.firestore);
+      await enableNetwork(client.firestore);
+    },
     auth: createAuthService(client),
     users: createUserService(client),
     batches: createBatchService(client),
