@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const MAX_TITLE_LENGTH = 120;
 
 /** One path segment, so that a request cannot address a document in another collection. */
-export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+export const documentIdSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,200}$/);
 
 export const epochMsSchema = z.number().int().min(0).max(Date.UTC(2100, 0));
 
