@@ -39,6 +39,20 @@ async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Pr
   }
 }
 
+async function seedStack(address: StackAddress, allowsPartialSeed: boolean): Promise<void> {
+  console.log('Seeding...');
+  try {
+    await runWithoutTriggers(address, () =>
+      runProcess(getScriptCommand('dev/commands/seed.ts'), { env: getStackEnvironment(address) }),
+    );
+  } catch (error) {
+    if (!allowsPartialSeed) {
+      throw error;
+    }
+    console.error('The seed data is incomplete. Fix the error above, then run: npm run dev:reset');
+  }
+}
+
 async function startDevServer(address: StackAddress, shouldWatch: boolean): Promise<void> {
   startService(
     'The dev server',
@@ -80,10 +94,7 @@ export async function startStack(
   await startEmulators(address, { isPersistent, heapMb });
 
   if (isEmpty && shouldSeed) {
-    console.log('Seeding...');
-    await runWithoutTriggers(address, () =>
-      runProcess(getScriptCommand('dev/commands/seed.ts'), { env: getStackEnvironment(address) }),
-    );
+    await seedStack(address, isPersistent);
   }
   shouldKeepData = isPersistent;
 
