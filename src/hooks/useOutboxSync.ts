@@ -1,1 +1,7 @@
-export function useOutboxSync(): void {}
+import { useEffect } from 'react';
+import { useOutbox } from './useOutbox';
+
+export function useOutboxSync(): void {
+  const outbox = useOutbox();
+  useEffect(() => outbox.start(), [outbox]);
+}

@@ -1,0 +1,3 @@
+import type { OutboxSender } from './types';
+
+export const STUDY_SENDERS: OutboxSender<unknown>[] = [];
