@@ -1,3 +1,6 @@
+/** Firestore's limit for the values of an `in` or `array-contains-any` filter. */
+export const MAX_FILTER_VALUE_COUNT = 30;
+
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   const chunks: Item[][] = [];
   for (let index = 0; index < items.length; index += chunkSize) {

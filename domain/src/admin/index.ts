@@ -1,2 +1,4 @@
 export * from './contract';
 export * from './types';
+export * from './contactList';
+export * from './peopleSearch';

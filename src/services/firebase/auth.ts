@@ -11,6 +11,9 @@ import type { Unsubscribe } from '../device';
 import type { FirebaseClient } from './client';
 import { mapErrors } from './errors';
 
+const MAX_REFRESH_COUNT = 5;
+const REFRESH_BACKOFF_MS = 500;
+
 export interface AuthService {
   /** Calls `listener` once the stored sign-in has been read, then on each change. */
   subscribeToUserId(listener: (userId: string | null) => void): Unsubscribe;
@@ -49,9 +52,11 @@ export function createAuthService({ auth }: FirebaseClient): AuthService {
       if (user === null || !isStaffRole(role)) {
         return;
       }
-      const { claims } = await mapErrors(user.getIdTokenResult());
-      if (claims.role !== role) {
-        await mapErrors(user.getIdToken(true));
+      // The server sets the claim just after the profile, so the first refresh can come too early.
+      let token = await mapErrors(user.getIdTokenResult());
+      for (let index = 0; index < MAX_REFRESH_COUNT && token.claims.role !== role; index++) {
+        await new Promise(resolve => setTimeout(resolve, index * REFRESH_BACKOFF_MS));
+        token = await mapErrors(user.getIdTokenResult(true));
       }
     },
 
