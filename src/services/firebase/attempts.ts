@@ -1,7 +1,88 @@
+import { getAttemptId, type Attempt, type AttemptResponses } from '@lamplight/domain';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  where,
+  type DocumentReference,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import { mapSubscription, type Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
+import { mapErrors } from './errors';
+import { fetchDocument, subscribeToDocument, subscribeToQuery } from './reads';
 
-export type AttemptService = Record<never, never>;
+export interface AttemptWriter {
+  testId: string;
+  studentId: string;
+  deviceId: string;
+}
 
-export function createAttemptService(_client: FirebaseClient): AttemptService {
-  return {};
+// A listener that matches an attempt in progress downloads the whole document after each answer.
+// None of them may run on the device that is taking the test.
+
+export interface AttemptService {
+  subscribeToAttempt(testId: string, studentId: string): Subscription<Attempt | null>;
+  fetchAttempt(testId: string, studentId: string): Promise<Attempt | null>;
+  /** For the student and linked parents. The latest closing time first. */
+  subscribeToFinalizedAttempts(studentId: string, maxCount: number): Subscription<Attempt[]>;
+  /** For the student and linked parents. */
+  subscribeToAttemptsInProgress(studentId: string, maxCount: number): Subscription<Attempt[]>;
+  /** Emits the attempt while another device holds it, and null while `deviceId` does. */
+  subscribeToTakeover(writer: AttemptWriter): Subscription<Attempt | null>;
+  /** Merges `changes` per question. Stays pending while offline. */
+  saveResponses(writer: AttemptWriter, changes: AttemptResponses): Promise<void>;
+}
+
+export function createAttemptService({ firestore }: FirebaseClient): AttemptService {
+  function getReference(testId: string, studentId: string): DocumentReference {
+    return doc(firestore, 'attempts', getAttemptId(testId, studentId));
+  }
+
+  function subscribeToAttempts(
+    studentId: string,
+    ...constraints: QueryConstraint[]
+  ): Subscription<Attempt[]> {
+    return subscribeToQuery(
+      query(collection(firestore, 'attempts'), where('studentId', '==', studentId), ...constraints),
+    );
+  }
+
+  return {
+    subscribeToAttempt: (testId, studentId) => subscribeToDocument(getReference(testId, studentId)),
+
+    fetchAttempt: (testId, studentId) => fetchDocument(getReference(testId, studentId)),
+
+    subscribeToFinalizedAttempts: (studentId, maxCount) =>
+      subscribeToAttempts(
+        studentId,
+        where('status', 'in', ['submitted', 'auto_submitted']),
+        orderBy('closesAt', 'desc'),
+        limit(maxCount),
+      ),
+
+    subscribeToAttemptsInProgress: (studentId, maxCount) =>
+      subscribeToAttempts(studentId, where('status', '==', 'in_progress'), limit(maxCount)),
+
+    subscribeToTakeover: ({ testId, studentId, deviceId }) =>
+      mapSubscription(
+        subscribeToAttempts(
+          studentId,
+          where('testId', '==', testId),
+          where('deviceId', '!=', deviceId),
+          limit(1),
+        ),
+        ([attempt]) => attempt ?? null,
+      ),
+
+    saveResponses({ testId, studentId, deviceId }, changes) {
+      // Merging an empty map replaces the stored map, which would erase every entry.
+      const changedMaps = Object.entries(changes).filter(([, map]) => Object.keys(map).length > 0);
+      const fields = { ...Object.fromEntries(changedMaps), deviceId };
+      return mapErrors(setDoc(getReference(testId, studentId), fields, { merge: true }));
+    },
+  };
 }

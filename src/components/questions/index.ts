@@ -1,0 +1,7 @@
+export * from './ExplanationCard';
+export * from './MarksBadges';
+export * from './optionLetters';
+export * from './OptionList';
+export * from './OptionRow';
+export * from './QuestionHeading';
+export * from './QuestionPrompt';
