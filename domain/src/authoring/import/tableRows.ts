@@ -1,0 +1,49 @@
+import Papa from 'papaparse';
+import type { SourceLine } from './types';
+
+export const DELIMITERS = ['\t', ',', ';', '|'];
+
+export interface TableRow extends SourceLine {
+  cells: string[];
+  hasUnbalancedQuotes: boolean;
+}
+
+/** Longer than any valid row. It bounds the text that an unclosed quote makes the parser scan. */
+const MAX_ROW_LENGTH = 10_000;
+/** Empty cells, or the rule under a Markdown table's header. */
+const BLANK_ROW = /^[\s,;|":-]*$/;
+
+function parseRow(text: string, delimiter: string): Omit<TableRow, 'lineNumber'> {
+  const config = { delimiter, newline: '\n', preview: 1 } as const;
+  const { data, errors, meta } = Papa.parse<string[]>(text, { ...config, fastMode: false });
+  if (errors.length === 0) {
+    const rowText = text.slice(0, meta.cursor).replace(/\n$/, '');
+    return { text: rowText, cells: data[0] ?? [], hasUnbalancedQuotes: false };
+  }
+  // A stray quote must not swallow the rows below it, so the line is read with literal quotes. A
+  // spreadsheet copies a cell such as `"Lub" is the sound of…` that way.
+  const [line = ''] = text.split('\n', 1);
+  const cells = Papa.parse<string[]>(line, { ...config, fastMode: true }).data[0] ?? [];
+  const hasUnbalancedQuotes = cells.some(cell => cell.split('"').length % 2 === 0);
+  return { text: line, cells, hasUnbalancedQuotes };
+}
+
+/** Returns the first `maxCount` non-blank rows. A quoted cell can span lines. */
+export function readRows(text: string, delimiter: string, maxCount: number): TableRow[] {
+  const rows: TableRow[] = [];
+  let offset = 0;
+  let lineNumber = 1;
+  while (offset < text.length && rows.length < maxCount) {
+    const lineEnd = text.indexOf('\n', offset);
+    let rowText = text.slice(offset, lineEnd < 0 ? text.length : lineEnd);
+    if (!BLANK_ROW.test(rowText)) {
+      const row = parseRow(text.slice(offset, offset + MAX_ROW_LENGTH), delimiter);
+      rows.push({ ...row, lineNumber, cells: row.cells.map(cell => cell.trim()) });
+      rowText = row.text;
+      lineNumber += rowText.split('\n').length - 1;
+    }
+    offset += rowText.length + 1;
+    lineNumber += 1;
+  }
+  return rows;
+}
