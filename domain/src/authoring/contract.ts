@@ -1,7 +1,34 @@
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { documentIdSchema, epochMsSchema } from '../validation';
+import { draftContentSchema, type TestDraft } from './draft';
 
-export const authoringCallables = {} as const satisfies CallableContracts;
+export const authoringCallables = {
+  // The request carries the content, so that publishing does not wait for an autosave.
+  publishTest: {
+    access: ['teacher'],
+    requestSchema: z.object({ draftId: documentIdSchema, content: draftContentSchema }),
+  },
+  withdrawTest: { access: ['teacher'], requestSchema: z.object({ testId: documentIdSchema }) },
+  copyTest: {
+    access: ['teacher'],
+    requestSchema: z.object({ testId: documentIdSchema, batchId: documentIdSchema }),
+  },
+  extendTest: {
+    access: ['teacher'],
+    requestSchema: z.object({ testId: documentIdSchema, closesAt: epochMsSchema }),
+  },
+} as const satisfies CallableContracts;
 
-export type AuthoringResponses = Record<never, never>;
+export interface AuthoringResponses {
+  publishTest: { testId: string };
+  withdrawTest: { draft: TestDraft };
+  copyTest: { draft: TestDraft };
+}
 
-export type AuthoringErrorCode = never;
+export type AuthoringErrorCode =
+  | 'draft_incomplete'
+  | 'test_already_published'
+  | 'test_has_attempts'
+  | 'test_already_closed'
+  | 'closing_time_not_later';
