@@ -101,7 +101,7 @@ export async function startStack(
   await Promise.all([
     startDevServer(address, isPersistent),
     // The first call loads the functions bundle.
-    postJson(getFunctionUrl(address, 'getServerTime'), { data: {} }).catch(() => undefined),
+    postJson(getFunctionUrl(address, 'getServerTime'), { data: {} }),
   ]);
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@lamplight/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { buildContactDetails } from '../../functions/src/accounts/buildContactDetails';
 import { buildProfile } from '../../functions/src/accounts/buildProfile';
 import type { Stored } from '../../functions/src/common/documents';
 import { writeInBatches } from '../../functions/src/common/writeInBatches';
@@ -21,6 +22,8 @@ const DEFAULT_ENROLMENT_AGE_MS = 90 * DAY_MS;
 /** The profile as it was created. Later enrolments change only the stored document. */
 export interface TestUser extends UserProfile {
   email: string;
+  /** `+91` and ten digits. */
+  phone: string | null;
 }
 
 export interface Classroom {
@@ -90,17 +93,27 @@ export function createFactories({ firestore, auth, getCurrentTime }: Dependencie
 
   const factories: Factories = {
     async createUser(role, fields = {}) {
-      const { id = createUniqueId(role), email = `${id}@lamplight.test`, ...overrides } = fields;
+      const {
+        id = createUniqueId(role),
+        email = `${id}@lamplight.test`,
+        phone = null,
+        ...overrides
+      } = fields;
       const profile = buildTestProfile(role, getCurrentTime(), overrides);
-      await auth.createUser({ uid: id, email, password: TEST_PASSWORD });
+      await auth.createUser({
+        uid: id,
+        email,
+        phoneNumber: phone ?? undefined,
+        password: TEST_PASSWORD,
+      });
       if (isStaffRole(role)) {
         await auth.setCustomUserClaims(id, { role });
       }
       await firestore.doc(`users/${id}`).set(profile);
       await firestore
         .doc(`contactDetails/${id}`)
-        .set({ name: profile.name, role, phone: null, email, searchTokens: [] });
-      return { ...profile, id, email };
+        .set(buildContactDetails({ ...profile, phone, email }));
+      return { ...profile, id, email, phone };
     },
 
     async createCourse({ id = createUniqueId('course'), ...fields } = {}) {
@@ -144,9 +157,15 @@ export function createFactories({ firestore, auth, getCurrentTime }: Dependencie
           ...getMembership(batch),
         }),
       }));
-      await writeInBatches(firestore, students, (writeBatch, { id, ...profile }) =>
-        writeBatch.set(firestore.doc(`users/${id}`), profile),
-      );
+      await writeInBatches(firestore, students, (writeBatch, { id, ...profile }) => {
+        const contactDetails = buildContactDetails({
+          ...profile,
+          phone: null,
+          email: `${id}@lamplight.test`,
+        });
+        writeBatch.set(firestore.doc(`users/${id}`), profile);
+        writeBatch.set(firestore.doc(`contactDetails/${id}`), contactDetails);
+      });
       await addEnrolments(batch, students);
       return students;
     },
