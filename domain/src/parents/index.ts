@@ -1,1 +1,3 @@
 export * from './contract';
+export * from './linkCode';
+export * from './types';
