@@ -1,1 +1,6 @@
+export * from './attendance';
 export * from './contract';
+export * from './playback';
+export * from './schedule';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,96 @@
+import type { Batch } from '../admin/types';
+import {
+  DAY_MS,
+  formatIndiaIsoDate,
+  formatIndiaIsoTime,
+  MINUTE_MS,
+  parseIndiaDateTime,
+  toIndiaDate,
+} from '../time';
+import type { ClassSession } from './types';
+
+export const MAX_SERIES_CLASS_COUNT = 200;
+export const MIN_CLASS_DURATION_MIN = 10;
+export const MAX_CLASS_DURATION_MIN = 360;
+/** Distinct users, the host included. */
+export const MAX_PARTICIPANT_COUNT = 300;
+/** How long before `startAt` a class can start. Students are reminded at the same time. */
+export const EARLY_START_MS = 15 * MINUTE_MS;
+
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+interface Recurrence {
+  isoWeekdays: readonly number[];
+  /** `YYYY-MM-DD`, inclusive. */
+  startDate: string;
+  /** `YYYY-MM-DD`, inclusive. */
+  endDate: string;
+  /** `HH:mm` in India Standard Time. */
+  startTime: string;
+}
+
+export interface ClassTiming {
+  startAt: number;
+  isWeekly: boolean;
+  isoWeekdays: number[];
+  /** Any time on the last day of the series. */
+  lastDayAt: number;
+}
+
+type TimeSlot = Pick<ClassSession, 'startAt' | 'durationMin'>;
+
+export function getIndiaIsoWeekday(epochMs: number): number {
+  return toIndiaDate(epochMs).getDay() || 7;
+}
+
+/** Returns the start times in ascending order. */
+export function expandRecurrence(recurrence: Recurrence): number[] {
+  const { isoWeekdays, startDate, endDate, startTime } = recurrence;
+  const lastTime = parseIndiaDateTime(endDate, startTime);
+  const startTimes: number[] = [];
+  for (let time = parseIndiaDateTime(startDate, startTime); time <= lastTime; time += DAY_MS) {
+    if (isoWeekdays.includes(getIndiaIsoWeekday(time))) {
+      startTimes.push(time);
+    }
+  }
+  return startTimes;
+}
+
+export function listStartTimes(timing: ClassTiming): number[] {
+  if (!timing.isWeekly) {
+    return [timing.startAt];
+  }
+  return expandRecurrence({
+    isoWeekdays: timing.isoWeekdays,
+    startDate: formatIndiaIsoDate(timing.startAt),
+    endDate: formatIndiaIsoDate(timing.lastDayAt),
+    startTime: formatIndiaIsoTime(timing.startAt),
+  });
+}
+
+/** Returns the time of day of `timeSource` on the date of `dateSource`. */
+export function replaceTimeOfDay(dateSource: number, timeSource: number): number {
+  return parseIndiaDateTime(formatIndiaIsoDate(dateSource), formatIndiaIsoTime(timeSource));
+}
+
+export function getScheduledEnd({ startAt, durationMin }: TimeSlot): number {
+  return startAt + durationMin * MINUTE_MS;
+}
+
+/** Back-to-back classes do not overlap. */
+export function hasOverlap(first: TimeSlot, second: TimeSlot): boolean {
+  return first.startAt < getScheduledEnd(second) && second.startAt < getScheduledEnd(first);
+}
+
+export function isStartWindowOpen({ startAt }: Pick<TimeSlot, 'startAt'>, time: number): boolean {
+  return time >= startAt - EARLY_START_MS;
+}
+
+/** A class belongs to its teacher. Once that teacher leaves the batch, any other can take it over. */
+export function canManageSession(
+  { teacherId }: Pick<ClassSession, 'teacherId'>,
+  { teacherIds }: Pick<Batch, 'teacherIds'>,
+  userId: string,
+): boolean {
+  return teacherIds.includes(userId) && (teacherId === userId || !teacherIds.includes(teacherId));
+}
