@@ -31,3 +31,4 @@ export * from './StatRow';
 export * from './Text';
 export * from './Touchable';
 export * from './media/StoredImage';
+export * from './ProfileCard';

@@ -1,5 +1,6 @@
 import { useAttemptSync } from '../hooks/useAttemptSync';
 import { useDraftSync } from '../hooks/useDraftSync';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useOutboxSync } from '../hooks/useOutboxSync';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 
@@ -7,6 +8,7 @@ import { usePushNotifications } from '../hooks/usePushNotifications';
 export function BackgroundTasks(): null {
   useAttemptSync();
   useDraftSync();
+  useLanguageSync();
   useOutboxSync();
   usePushNotifications();
   return null;

@@ -1,5 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  Skeleton,
+  StateView,
+  StatRow,
+} from '../../components';
+import { useServices } from '../../hooks/useAppScope';
+import { useFetch } from '../../hooks/useFetch';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { radii } from '../../theme';
+import { UnenrolledStudentsRow } from '../admin/UnenrolledStudentsRow';
+import { DeletionRequestsRow } from '../deletion/DeletionRequestsRow';
+import { AdminFeeRows } from '../fees/AdminFeeRows';
+import { HomeHeader } from './HomeHeader';
+import { Shortcuts } from './Shortcuts';
+
+const COUNTED_ROLES = ['student', 'teacher', 'parent'] as const;
+
+function PeopleCounts(): ReactNode {
+  const { t } = useTranslation();
+  const { people } = useServices();
+  // Counts cannot be listened to, so they are fetched again each time the tab gains focus.
+  const state = useFetch(
+    ['peopleCounts'],
+    useIsFocused() ? () => Promise.all(COUNTED_ROLES.map(people.countPeople)) : null,
+  );
+
+  return (
+    <StateView isCompact state={state} skeleton={<Skeleton height={78} radius={radii.feature} />}>
+      {counts => (
+        <Card variant="feature">
+          <StatRow
+            isOnFeature
+            stats={COUNTED_ROLES.map((role, index) => ({
+              value: String(counts[index]),
+              label: t(`admin.people.filters.${role}`),
+            }))}
+          />
+        </Card>
+      )}
+    </StateView>
+  );
+}
 
 export function AdminHomeScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useMainNavigation();
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScrollContent>
+        <PeopleCounts />
+        <Shortcuts
+          shortcuts={[
+            {
+              label: t('admin.batches.new'),
+              icon: GraduationCap,
+              tone: 'info',
+              onPress: () => navigate('BatchEditor'),
+            },
+            {
+              label: t('admin.person.newInvoice'),
+              icon: ReceiptIndianRupee,
+              tone: 'success',
+              onPress: () => navigate('NewInvoice'),
+            },
+            {
+              label: t('admin.home.announce'),
+              icon: Megaphone,
+              tone: 'flagged',
+              onPress: () => navigate('NewAnnouncement'),
+            },
+          ]}
+        />
+        <SectionHeader title={t('home.waiting')} />
+        <RowGroup>
+          <UnenrolledStudentsRow />
+          <AdminFeeRows />
+          <DeletionRequestsRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import Bell from 'lucide-react-native/icons/bell';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import {
+  Card,
+  Field,
+  ListRow,
+  PillGroup,
+  RowGroup,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SectionHeader,
+} from '../../components';
+import { useAppScope } from '../../hooks/useAppScope';
+import { useSignOut } from '../../hooks/useSignOut';
+import { useProfile } from '../../hooks/useUserScope';
+import type { ScreenProps } from '../../navigation/types';
+import { THEME_PREFERENCES } from '../../store/settingsStore';
+import { MaterialStorageRow } from '../material/MaterialStorageRow';
+import { DeletionRow } from './DeletionRow';
+import { LanguagePills } from './LanguagePills';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const { settingsStore } = useAppScope();
+  const selectedTheme = useStore(settingsStore, state => state.themePreference);
+  const { role } = useProfile();
+  const signOut = useSignOut();
+
+  return (
+    <Screen header={<ScreenHeader title={t('settings.links.Settings')} />}>
+      <ScrollContent>
+        <Card>
+          <Field label={t('settings.language')}>
+            <LanguagePills />
+          </Field>
+          <Field label={t('settings.theme')}>
+            <PillGroup
+              layout="wrap"
+              options={THEME_PREFERENCES.map(value => ({
+                value,
+                label: t(`settings.themes.${value}`),
+              }))}
+              value={selectedTheme}
+              onChange={themePreference => settingsStore.setState({ themePreference })}
+            />
+          </Field>
+        </Card>
+        <RowGroup>
+          <ListRow
+            icon={Bell}
+            title={t('settings.notifications')}
+            subtitle={t('settings.notificationsHint')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          {(role === 'student' || role === 'teacher') && <MaterialStorageRow />}
+        </RowGroup>
+        <SectionHeader title={t('settings.account')} />
+        <RowGroup>
+          <ListRow
+            icon={LogOut}
+            tone="neutral"
+            title={t('auth.signOut.action')}
+            trailing={null}
+            onPress={signOut.run}
+          />
+          <DeletionRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
