@@ -31,6 +31,7 @@ export async function removeEnrolment(
     const siblingsInBatch = siblings.filter(sibling => sibling.batchIds.includes(batchId));
 
     transaction.delete(enrolmentReference);
+    transaction.delete(firestore.doc(`studentRanks/${enrolmentReference.id}`));
     transaction.update(studentReference, membership);
     transaction.update(firestore.doc(`batches/${batchId}`), {
       studentCount: FieldValue.increment(-1),

@@ -1,28 +1,49 @@
-import { profileFormSchema, type ProfileForm } from '@lamplight/domain';
+import { profileFormSchema } from '@lamplight/domain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceRow,
   ErrorNotice,
   Field,
+  Notice,
   RowGroup,
   Screen,
   ScrollContent,
   TabHeader,
+  TextField,
 } from '../../components';
-import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useUserScope } from '../../hooks/useUserScope';
 import { ProfileFields } from './ProfileFields';
+import { useProfileSetup, type ProfileSetup } from './useProfileSetup';
 
 const ROLE_OPTIONS = [
   { value: 'student', icon: GraduationCap, tone: 'accent' },
   { value: 'parent', icon: HeartHandshake, tone: 'info' },
 ] as const;
+
+function RoleChoice({ role, setRole }: Pick<ProfileSetup, 'role' | 'setRole'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('auth.profile.role')} hint={t('auth.profile.staffHint')}>
+      <RowGroup>
+        {ROLE_OPTIONS.map(({ value, ...iconProps }) => (
+          <ChoiceRow
+            key={value}
+            {...iconProps}
+            title={t(`common.roles.${value}`)}
+            subtitle={t(`auth.profile.roleDescriptions.${value}`)}
+            isSelected={role === value}
+            onPress={() => setRole(value)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}
 
 interface ProfileSetupScreenProps {
   /** While pending, the screen stays open although the profile may already exist. */
@@ -31,26 +52,12 @@ interface ProfileSetupScreenProps {
 
 export function ProfileSetupScreen({ onPendingChange }: ProfileSetupScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { services, settingsStore } = useUserScope();
   const signOut = useSignOut();
-  const [role, setRole] = useState<'student' | 'parent'>('student');
+  const { completeSetup, ...setup } = useProfileSetup(onPendingChange);
   const { control, handleSubmit } = useSchemaForm(profileFormSchema, {
     name: '',
     examTarget: 'norcet',
   });
-
-  const completeSetup = useAction(
-    async (profile: ProfileForm) => {
-      onPendingChange(true);
-      await services.callFunction('createProfile', {
-        ...profile,
-        role,
-        language: settingsStore.getState().language,
-      });
-      onPendingChange(false);
-    },
-    { errorDisplay: 'inline' },
-  );
 
   return (
     <Screen
@@ -72,22 +79,26 @@ export function ProfileSetupScreen({ onPendingChange }: ProfileSetupScreenProps)
       }
     >
       <ScrollContent gap="lg">
-        <Field label={t('auth.profile.role')} hint={t('auth.profile.staffHint')}>
-          <RowGroup>
-            {ROLE_OPTIONS.map(({ value, ...iconProps }) => (
-              <ChoiceRow
-                key={value}
-                {...iconProps}
-                title={t(`common.roles.${value}`)}
-                subtitle={t(`auth.profile.roleDescriptions.${value}`)}
-                isSelected={role === value}
-                onPress={() => setRole(value)}
-              />
-            ))}
-          </RowGroup>
-        </Field>
-        <ProfileFields control={control} isStudent={role === 'student'} />
         <ErrorNotice error={completeSetup.error} />
+        {setup.isProfileCreated ? (
+          <Notice tone="success" message={t('auth.profile.createdWithoutLink')} />
+        ) : (
+          <>
+            <RoleChoice role={setup.role} setRole={setup.setRole} />
+            <ProfileFields control={control} isStudent={setup.role === 'student'} />
+          </>
+        )}
+        {setup.role === 'parent' && (
+          <TextField
+            label={t('auth.profile.linkCode')}
+            hint={t('auth.profile.linkCodeHint')}
+            error={setup.linkCodeError}
+            value={setup.linkCode}
+            onChangeText={setup.setLinkCode}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
       </ScrollContent>
     </Screen>
   );
