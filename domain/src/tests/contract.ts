@@ -17,11 +17,18 @@ const optionIndexSchema = z
   .min(0)
   .max(MAX_OPTION_COUNT - 1);
 
-const keyChangeSchema = z.object({
+export const questionKeySchema = z.object({
+  correctIndexes: z
+    .array(optionIndexSchema)
+    .min(1, 'accepted_option_required')
+    .max(MAX_OPTION_COUNT),
+  isBonus: z.boolean(),
+  explanation: createOptionalTextSchema(MAX_EXPLANATION_LENGTH),
+});
+
+const regradeSchema = questionKeySchema.extend({
   testId: documentIdSchema,
   questionId: documentIdSchema,
-  correctIndexes: z.array(optionIndexSchema).min(1).max(MAX_OPTION_COUNT),
-  isBonus: z.boolean(),
 });
 
 export const testCallables = {
@@ -41,13 +48,8 @@ export const testCallables = {
   },
   finalizeAttempt: { access: ['student'], requestSchema: z.object({ testId: documentIdSchema }) },
   listTestResults: { access: ['teacher'], requestSchema: z.object({ testId: documentIdSchema }) },
-  previewRegrade: { access: ['teacher'], requestSchema: keyChangeSchema },
-  regradeQuestion: {
-    access: ['teacher'],
-    requestSchema: keyChangeSchema.extend({
-      explanation: createOptionalTextSchema(MAX_EXPLANATION_LENGTH),
-    }),
-  },
+  previewRegrade: { access: ['teacher'], requestSchema: regradeSchema.omit({ explanation: true }) },
+  regradeQuestion: { access: ['teacher'], requestSchema: regradeSchema },
 } as const satisfies CallableContracts;
 
 export interface TestResponses {

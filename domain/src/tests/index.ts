@@ -1,6 +1,7 @@
 export * from './contract';
 export * from './itemAnalysis';
 export * from './marks';
+export * from './questionReports';
 export * from './ranking';
 export * from './regrade';
 export * from './report';

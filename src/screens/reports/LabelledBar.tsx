@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Column, ProgressBar, Row, Text } from '../../components';
+import type { ColorName } from '../../theme';
+import { formatPercentage } from './format';
+
+interface LabelledBarProps {
+  label: string;
+  percentage: number;
+  /** Defaults to the percentage. */
+  value?: string;
+  color: ColorName;
+}
+
+export function LabelledBar({
+  label,
+  percentage,
+  value = formatPercentage(percentage),
+  color,
+}: LabelledBarProps): ReactNode {
+  return (
+    <Column gap="xs">
+      <Row aria-hidden>
+        <Text variant="bodySmall" fill>
+          {label}
+        </Text>
+        <Text variant="label">{value}</Text>
+      </Row>
+      <ProgressBar
+        fraction={percentage / 100}
+        color={color}
+        accessibilityLabel={`${label}: ${value}`}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatScore, type StudentResult, type Test } from '@lamplight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, ListRow, Row, Text } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+
+const AVATAR_SIZE = 36;
+
+export function StudentRow({ test, result }: { test: Test; result: StudentResult }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatInlineDateTime } = useFormatters();
+  const navigation = useMainNavigation();
+  const { studentId, studentName, attempt } = result;
+  const avatar = <Avatar name={studentName} size={AVATAR_SIZE} />;
+
+  if (attempt === null) {
+    return <ListRow leading={avatar} title={studentName} />;
+  }
+  const { status, startedAt, submittedAt, score, rank, correctCount, wrongCount } = attempt;
+  if (submittedAt === null || score === null) {
+    return (
+      <ListRow
+        leading={avatar}
+        title={studentName}
+        subtitle={t('reports.students.writingSince', { time: formatInlineDateTime(startedAt) })}
+        subtitleColor="info"
+      />
+    );
+  }
+
+  const timeText =
+    status === 'auto_submitted'
+      ? t('reports.statuses.auto_submitted')
+      : formatDuration(submittedAt - startedAt);
+  const subtitle = `${t('reports.students.counts', { correctCount, wrongCount })} · ${timeText}`;
+  return (
+    <ListRow
+      leading={
+        <Row>
+          {rank !== null && (
+            <Text variant="label" align="center" style={styles.rank}>
+              {rank}
+            </Text>
+          )}
+          {avatar}
+        </Row>
+      }
+      title={studentName}
+      subtitle={subtitle}
+      trailing={<Text variant="subheading">{formatScore(score)}</Text>}
+      accessibilityLabel={[
+        studentName,
+        rank !== null && t('reports.students.rank', { rank }),
+        t('reports.students.score', { score: formatScore(score) }),
+        subtitle,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Result', { testId: test.id, studentId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 20 } });

@@ -1,0 +1,38 @@
+import type { QuestionReport, Test } from '@lamplight/domain';
+import { combineLoadStates, mapLoadState, type LoadState } from '../../hooks/loadState';
+import { useServices } from '../../hooks/useAppScope';
+import { useSubscription } from '../../hooks/useSubscription';
+import { useTestAnalysis } from './useTestAnalysis';
+
+export interface QuestionInTest {
+  test: Test;
+  question: QuestionReport;
+  previousId: string | undefined;
+  nextId: string | undefined;
+}
+
+export function useQuestionReport(
+  testId: string,
+  questionId: string,
+): LoadState<QuestionInTest | null> {
+  const { tests } = useServices();
+  const state = combineLoadStates({
+    test: useSubscription([testId], () => tests.subscribeToTest(testId)),
+    analysis: useTestAnalysis(testId),
+  });
+
+  return mapLoadState(state, ({ test, analysis }) => {
+    const questions = analysis?.questions ?? [];
+    const index = questions.findIndex(({ id }) => id === questionId);
+    const question = questions[index];
+    if (test === null || question === undefined) {
+      return null;
+    }
+    return {
+      test,
+      question,
+      previousId: questions[index - 1]?.id,
+      nextId: questions[index + 1]?.id,
+    };
+  });
+}
