@@ -1,0 +1,82 @@
+import {
+  isTeacherReply,
+  type Batch,
+  type Doubt,
+  type DoubtReply,
+  type DoubtStatus,
+} from '@lamplight/domain';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
+import { findDocument } from '../common/documents';
+import type { Dependencies } from '../dependencies';
+import { enqueueNotification } from '../notifications/enqueueNotification';
+
+const MAX_EXCERPT_LENGTH = 120;
+
+type StoredDoubt = Omit<Doubt, 'updatedAt'> & { updatedAt: Timestamp };
+type StoredReply = Omit<DoubtReply, 'createdAt'> & { createdAt: Timestamp };
+
+/** Notifies the student of a teacher's post, and the batch's teachers of the student's. */
+async function notifyOfPost(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  doubt: StoredDoubt,
+  post: { eventId: string; text: string; isByTeacher: boolean },
+): Promise<void> {
+  const batch = await findDocument<Batch>(dependencies.firestore.doc(`batches/${doubt.batchId}`));
+  enqueueNotification(dependencies, transaction, {
+    id: post.eventId,
+    audience: {
+      type: 'users',
+      userIds: post.isByTeacher ? [doubt.studentId] : (batch?.teacherIds ?? []),
+    },
+    content: {
+      kind: post.isByTeacher ? 'doubt_answered' : 'doubt_asked',
+      refId: doubt.id,
+      title: doubt.subject,
+      body: Array.from(post.text).slice(0, MAX_EXCERPT_LENGTH).join(''),
+    },
+  });
+}
+
+export async function handleNewDoubt(dependencies: Dependencies, doubtId: string): Promise<void> {
+  const { firestore } = dependencies;
+
+  await firestore.runTransaction(async transaction => {
+    const doubt = await findDocument<StoredDoubt>(firestore.doc(`doubts/${doubtId}`), transaction);
+    if (doubt !== null) {
+      await notifyOfPost(dependencies, transaction, doubt, {
+        eventId: `doubt_asked_${doubtId}`,
+        text: doubt.text,
+        isByTeacher: false,
+      });
+    }
+  });
+}
+
+/** A teacher's reply marks the doubt answered, and the student's reopens it. */
+export async function handleNewReply(dependencies: Dependencies, replyId: string): Promise<void> {
+  const { firestore } = dependencies;
+  const reply = await findDocument<StoredReply>(firestore.doc(`doubtReplies/${replyId}`));
+  if (reply === null) {
+    return;
+  }
+  const reference = firestore.doc(`doubts/${reply.doubtId}`);
+  const isByTeacher = isTeacherReply(reply);
+
+  await firestore.runTransaction(async transaction => {
+    const doubt = await findDocument<StoredDoubt>(reference, transaction);
+    if (doubt === null) {
+      return;
+    }
+    // Events can repeat and arrive out of order, so only the latest activity sets the status.
+    if (reply.createdAt > doubt.updatedAt) {
+      const status: DoubtStatus = isByTeacher ? 'answered' : 'open';
+      transaction.update(reference, { status, updatedAt: reply.createdAt });
+    }
+    await notifyOfPost(dependencies, transaction, doubt, {
+      eventId: `doubt_reply_${replyId}`,
+      text: reply.text,
+      isByTeacher,
+    });
+  });
+}
