@@ -13,6 +13,10 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
+export function isCommandExiting(): boolean {
+  return isExiting;
+}
+
 async function exitCommand(exitCode: number): Promise<void> {
   if (isExiting) {
     return;

@@ -9,7 +9,7 @@ import { EMULATOR_NAMES } from './emulatorConfig';
 import { runWithoutTriggers, startEmulators } from './emulators';
 import { getStackEnvironment } from './environment';
 import { watchFragments } from './firestoreFragments';
-import { addCleanup } from './lifecycle';
+import { addCleanup, isCommandExiting } from './lifecycle';
 import { getStackPaths, ROOT_DIRECTORY } from './paths';
 import { assertEmulatorPrerequisites, assertPortsFree, isListening } from './prerequisites';
 import { getScriptCommand, runProcess, startService } from './processes';
@@ -46,7 +46,7 @@ async function seedStack(address: StackAddress, allowsPartialSeed: boolean): Pro
       runProcess(getScriptCommand('dev/commands/seed.ts'), { env: getStackEnvironment(address) }),
     );
   } catch (error) {
-    if (!allowsPartialSeed) {
+    if (!allowsPartialSeed || isCommandExiting()) {
       throw error;
     }
     console.error('The seed data is incomplete. Fix the error above, then run: npm run dev:reset');
