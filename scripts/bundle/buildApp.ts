@@ -28,7 +28,7 @@ export function buildApp(platform: 'android' | 'ios', outputDirectory: string): 
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${codePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${assetDirectory}`,
