@@ -1,3 +1,6 @@
+import { updatePerformance } from '../../functions/src/performance/updatePerformance';
 import type { SeedContext } from './types';
 
-export async function seedPerformance(_context: SeedContext): Promise<void> {}
+export function seedPerformance(context: SeedContext): Promise<void> {
+  return updatePerformance(context);
+}

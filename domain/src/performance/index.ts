@@ -1,1 +1,6 @@
 export * from './contract';
+export * from './leaderboard';
+export * from './standings';
+export * from './subjects';
+export * from './timeline';
+export * from './types';

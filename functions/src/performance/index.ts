@@ -1,3 +1,4 @@
 import type { FunctionArea } from '../common/types';
+import { updatePerformance } from './updatePerformance';
 
-export const performanceArea: FunctionArea = { callables: {} };
+export const performanceArea: FunctionArea = { callables: {}, sweeps: { updatePerformance } };
