@@ -1,0 +1,121 @@
+import { AppError, hasErrorCode, SECOND_MS, updateQuestion } from '@lamplight/domain';
+import type { LocalFile, Unsubscribe } from '../../services/types';
+import { UPLOAD_IDLE_TIMEOUT_MS } from '../outbox/deliverItem';
+import { runWithIdleTimeout } from '../outbox/runWithIdleTimeout';
+import type { UserScope } from '../userScope';
+import { createDraftStore, hasUnsentWork, type LocalDraft } from './draftStore';
+
+/** Edits reach the device's storage at once, and the server at most once in this interval. */
+export const SAVE_INTERVAL_MS = 2 * SECOND_MS;
+
+export interface DraftSync {
+  start(): Unsubscribe;
+  /** Sends again the saves and uploads that have failed. */
+  retryFailures(): void;
+}
+
+export function createDraftSync(scope: UserScope): DraftSync {
+  const { testDrafts, mediaStore, fileStore } = scope.services;
+  const { store, editDraft, patchDraft, setPendingImage } = scope.getInstance(createDraftStore);
+  /** The draft IDs and file paths that have a request in flight. */
+  const runningKeys = new Set<string>();
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  async function saveDraft({ saveStatus, pendingImages, ...draft }: LocalDraft): Promise<void> {
+    const revision = draft.revision + 1;
+    try {
+      await testDrafts.saveDraft({ ...draft, revision });
+      const isEditedSince = store.getState()[draft.id]?.content !== draft.content;
+      patchDraft(draft.id, { revision, saveStatus: isEditedSince ? 'unsaved' : 'saved' });
+    } catch (error) {
+      patchDraft(draft.id, {
+        saveStatus: hasErrorCode(error, 'permission_denied') ? 'conflict' : 'failed',
+      });
+    }
+  }
+
+  async function uploadImage(draftId: string, questionId: string, file: LocalFile): Promise<void> {
+    const mediaPath = `users/${scope.userId}/questions/${file.path.split('/').pop()}`;
+    // The teacher can replace or remove the image during its upload.
+    const isCurrent = (): boolean =>
+      store.getState()[draftId]?.pendingImages[questionId]?.file === file;
+    try {
+      const imageUrl = await runWithIdleTimeout(UPLOAD_IDLE_TIMEOUT_MS, resetTimeout =>
+        mediaStore.upload(file, mediaPath, resetTimeout),
+      );
+      if (isCurrent()) {
+        editDraft(draftId, content => ({
+          ...content,
+          questions: updateQuestion(content.questions, questionId, { imageUrl }),
+        }));
+        setPendingImage(draftId, questionId, null);
+      }
+      await fileStore.remove(file.path);
+    } catch (error) {
+      if (isCurrent()) {
+        const errorCode = error instanceof AppError ? error.code : 'upload_failed';
+        setPendingImage(draftId, questionId, { file, errorCode });
+      }
+    }
+  }
+
+  function runExclusively(key: string, runTask: () => Promise<void>): void {
+    if (!runningKeys.has(key)) {
+      runningKeys.add(key);
+      void runTask().finally(() => runningKeys.delete(key));
+    }
+  }
+
+  function sendPendingWork(): void {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
+    if (!scope.connectionStore.getState().isOnline) {
+      return;
+    }
+    for (const draft of Object.values(store.getState())) {
+      if (draft.saveStatus === 'unsaved') {
+        runExclusively(draft.id, () => saveDraft(draft));
+      }
+      for (const [questionId, { file, errorCode }] of Object.entries(draft.pendingImages)) {
+        if (errorCode === null) {
+          runExclusively(file.path, () => uploadImage(draft.id, questionId, file));
+        }
+      }
+    }
+  }
+
+  function retryFailures(): void {
+    for (const draft of Object.values(store.getState())) {
+      if (draft.saveStatus === 'failed') {
+        patchDraft(draft.id, { saveStatus: 'unsaved' });
+      }
+      for (const [questionId, { file }] of Object.entries(draft.pendingImages)) {
+        setPendingImage(draft.id, questionId, { file, errorCode: null });
+      }
+    }
+    sendPendingWork();
+  }
+
+  function handleStoreChange(): void {
+    const unsentCount = Object.values(store.getState()).filter(hasUnsentWork).length;
+    scope.unsentCountStore.setState({ testDrafts: unsentCount });
+    if (unsentCount > 0) {
+      timeoutId ??= setTimeout(sendPendingWork, SAVE_INTERVAL_MS);
+    }
+  }
+
+  function start(): Unsubscribe {
+    const unsubscribeFromDrafts = store.subscribe(handleStoreChange);
+    // Also runs when the app enters the background, where the timer would stop.
+    const unsubscribeFromConnection = scope.connectionStore.subscribe(retryFailures);
+    handleStoreChange();
+    retryFailures();
+    return () => {
+      unsubscribeFromDrafts();
+      unsubscribeFromConnection();
+      clearTimeout(timeoutId);
+    };
+  }
+
+  return { start, retryFailures };
+}
