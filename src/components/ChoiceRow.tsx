@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { brandColors, createThemedStyles, radii, useTheme } from '../theme';
-import { Icon } from './Icon';
+import { View } from 'react-native';
+import { createThemedStyles, radii } from '../theme';
+import { Circle, Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
 type RowContentProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'leading'>;
@@ -37,21 +37,20 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+/** The whole row is the switch, so that its touch target is large. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
-      action={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          hitSlop={12}
-          thumbColor={brandColors.white}
-          trackColor={{ false: colors.textSecondary, true: colors.success }}
-        />
+      role="switch"
+      aria-checked={value}
+      accessibilityLabel={rowProps.title}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <Circle size={22} color={value ? 'selectedIcon' : 'textSecondary'} />
+        </View>
       }
     />
   );
@@ -66,6 +65,19 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.textSecondary,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.fill,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    backgroundColor: colors.selected,
+    borderColor: colors.selected,
   },
   round: { borderRadius: radii.pill },
   selected: { backgroundColor: colors.selected, borderColor: colors.selected },

@@ -49,6 +49,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   /** A control at the end, outside the row's own touch target. */
   action?: ReactNode;
   onPress?: () => void;
+  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -63,6 +64,7 @@ export function ListRow({
   trailing,
   action,
   onPress,
+  isDisabled,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   ...roleProps
 }: ListRowProps): ReactNode {
@@ -93,6 +95,7 @@ export function ListRow({
         <Touchable
           {...roleProps}
           accessibilityLabel={accessibilityLabel}
+          disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.content}
         >

@@ -65,7 +65,7 @@ export function PillGroup<Value extends string | number>({
 }: PillGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const pills = (
-    <Row wrap={layout === 'wrap'} style={styles.pills}>
+    <Row gap="none" wrap={layout === 'wrap'} style={styles.pills}>
       {options.map(option => (
         <Pill
           key={option.value}
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.selected, borderColor: colors.selected },
-  pills: { rowGap: 0 },
+  pills: { columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
 }));

@@ -63,7 +63,7 @@ test('loading', async ({ openDevice, t }) => {
 test('error', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.kavita);
   await expect(page.getByRole('tablist')).toBeVisible();
-  await failReads(page, /"batches"/);
+  await failReads(page, /batches/);
   await openTab(page, t('common.tabs.Batches'));
   await expect(page.getByText(t('common.loadFailed')).last()).toBeVisible();
   await capture(page, 'batches-error');

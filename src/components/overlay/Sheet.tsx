@@ -59,11 +59,7 @@ export function Sheet({
           onPress={onClose}
         />
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       {footer && <Row style={styles.footer}>{footer}</Row>}

@@ -53,7 +53,6 @@ export function ItemList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      tabIndex={0}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.xs,
