@@ -1,6 +1,7 @@
 import { toMarks } from '../tests/marks';
 import { formatLeaderboardName, rankAttempts } from '../tests/ranking';
-import type { LeaderboardRow } from './types';
+import type { Attempt } from '../tests/types';
+import type { LeaderboardRow, StudentRank } from './types';
 
 export const LEADERBOARD_ROW_COUNT = 20;
 
@@ -47,4 +48,21 @@ export function findOwnRowIndex(
     row =>
       row.rank === ownRow?.rank && row.name === ownRow.name && row.testCount === ownRow.testCount,
   );
+}
+
+/** Returns null for a student who has taken no test. */
+export function toOverallRow(studentRank: StudentRank | null | undefined): LeaderboardRow | null {
+  if (!studentRank || studentRank.rank === null) {
+    return null;
+  }
+  const { rank, leaderboardName, totalScore, testCount } = studentRank;
+  return { rank, name: leaderboardName, score: totalScore, testCount };
+}
+
+/** Returns null for a missed test, and until the attempt is ranked. */
+export function toTestRow(attempt: Attempt | null): LeaderboardRow | null {
+  if (attempt === null || attempt.rank === null || attempt.scoreUnits === null) {
+    return null;
+  }
+  return toLeaderboardRow({ ...attempt, rank: attempt.rank, scoreUnits: attempt.scoreUnits });
 }

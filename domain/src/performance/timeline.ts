@@ -48,10 +48,10 @@ export function buildTimeline(
     );
 }
 
-/** Positive when the student moved up. Null when there is no earlier result. */
+/** Positive when the student moved up. Null unless both ranks exist. */
 export function calculateRankChange(
-  result: Pick<TestResult, 'rank'>,
-  previousResult: Pick<TestResult, 'rank'> | null | undefined,
+  rank: number | null | undefined,
+  previousRank: number | null | undefined,
 ): number | null {
-  return previousResult ? previousResult.rank - result.rank : null;
+  return typeof rank === 'number' && typeof previousRank === 'number' ? previousRank - rank : null;
 }

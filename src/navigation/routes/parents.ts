@@ -1,5 +1,6 @@
+import { AddWardScreen } from '../../screens/parent/AddWardScreen';
 import type { ScreenMap } from '../types';
 
 export type ParentRoutes = { AddWard: undefined };
 
-export const parentScreens: Partial<ScreenMap<ParentRoutes>> = {};
+export const parentScreens: ScreenMap<ParentRoutes> = { AddWard: AddWardScreen };

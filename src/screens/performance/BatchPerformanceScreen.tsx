@@ -1,0 +1,125 @@
+import { BATCH_SUBJECT_TEST_COUNT, type BatchSummary } from '@lamplight/domain';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Card,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  StateView,
+  Text,
+} from '../../components';
+import { PerformanceSkeleton } from '../../components/performance/skeletons';
+import { SubjectBar } from '../../components/performance/SubjectBar';
+import { combineLoadStates, mapLoadState } from '../../hooks/loadState';
+import { useServices } from '../../hooks/useAppScope';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSubscription } from '../../hooks/useSubscription';
+import { useProfile } from '../../hooks/useUserScope';
+import type { ScreenProps } from '../../navigation/types';
+import { createConstantSubscription } from '../../services/subscription';
+import { BatchAverages } from './BatchAverages';
+import { AttentionSection } from './batchStudents';
+import { LeaderboardPreview } from './LeaderboardPreview';
+import { PerformanceHeader } from './PerformanceHeader';
+import { useLeaderboard } from './usePerformance';
+
+const WEAK_SUBJECT_COUNT = 2;
+
+function BatchSubjects({ subjects }: Pick<BatchSummary, 'subjects'>): ReactNode {
+  const { t } = useTranslation();
+  if (subjects.length === 0) {
+    return null;
+  }
+  const weakCount = Math.min(WEAK_SUBJECT_COUNT, subjects.length - 1);
+  return (
+    <>
+      <SectionHeader title={t('performance.batch.subjects')} />
+      <Card>
+        {subjects.map(({ subject, scorePercentage }, index) => (
+          <SubjectBar
+            key={subject}
+            subject={subject}
+            percentage={scorePercentage}
+            isWeak={index < weakCount}
+            accessory={
+              index < weakCount && <Badge tone="error" label={t('performance.batch.weak')} />
+            }
+          />
+        ))}
+        <Text variant="caption" color="textSecondary">
+          {t('performance.batch.subjectsHint', { total: BATCH_SUBJECT_TEST_COUNT })}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+export function BatchPerformanceScreen({ route }: ScreenProps<'BatchPerformance'>): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useMainNavigation();
+  const { performance } = useServices();
+  const { batchIds } = useProfile();
+  const [selectedBatchId, setSelectedBatchId] = useState(route.params?.batchId);
+  const batchId = batchIds.find(id => id === selectedBatchId) ?? batchIds[0];
+
+  const documents = combineLoadStates({
+    leaderboard: useLeaderboard(batchId),
+    summary: useSubscription([batchId], () =>
+      batchId === undefined
+        ? createConstantSubscription(null)
+        : performance.subscribeToBatchSummary(batchId),
+    ),
+  });
+  const state = mapLoadState(documents, ({ leaderboard, summary }) =>
+    leaderboard?.tests.length && summary ? { leaderboard, summary } : null,
+  );
+
+  return (
+    <Screen
+      header={
+        <PerformanceHeader
+          title={t('performance.batch.title')}
+          batchIds={batchIds}
+          batchId={batchId}
+          onBatchChange={setSelectedBatchId}
+        />
+      }
+    >
+      <ScrollContent>
+        <StateView
+          state={state}
+          skeleton={<PerformanceSkeleton />}
+          empty={{
+            icon: ChartLine,
+            title: t('performance.empty.title'),
+            message: t('performance.batch.emptyMessage'),
+          }}
+        >
+          {({ leaderboard, summary }) => (
+            <>
+              <BatchAverages leaderboard={leaderboard} />
+              <AttentionSection batchId={leaderboard.id} filter="slipping" />
+              <AttentionSection batchId={leaderboard.id} filter="missing" />
+              <BatchSubjects subjects={summary.subjects} />
+              <LeaderboardPreview leaderboard={leaderboard} />
+              <ListRow
+                icon={Users}
+                tone="info"
+                title={t('performance.batch.filters.all')}
+                subtitle={t('performance.batch.allHint')}
+                onPress={() =>
+                  navigate('BatchStudents', { batchId: leaderboard.id, filter: 'all' })
+                }
+              />
+            </>
+          )}
+        </StateView>
+      </ScrollContent>
+    </Screen>
+  );
+}
