@@ -5,7 +5,7 @@ import { Icon, type IconType } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-const MAX_DISPLAYED_COUNT = 99;
+const MAX_DISPLAYED_COUNT = 9;
 
 interface BadgeProps {
   label: string;

@@ -15,7 +15,8 @@ interface ItemListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Lets rows of different layouts be recycled separately. */
   getItemType?: (item: Item) => string;
-  empty: EmptyStateProps;
+  /** Null shows nothing for an empty list, when the header has the only rows. */
+  empty: EmptyStateProps | null;
   skeleton?: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
@@ -43,9 +44,11 @@ export function ItemList<Item extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
       ListEmptyComponent={
-        <StateView state={state} skeleton={skeleton} empty={empty}>
-          {() => null}
-        </StateView>
+        empty === null && state.status === 'content' ? null : (
+          <StateView state={state} skeleton={skeleton} empty={empty ?? undefined}>
+            {() => null}
+          </StateView>
+        )
       }
       ListFooterComponent={hasMore ? <RowSkeleton /> : null}
       onEndReached={loadMore}
