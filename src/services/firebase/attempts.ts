@@ -25,17 +25,23 @@ export interface AttemptWriter {
 // None of them may run on the device that is taking the test.
 
 export interface AttemptService {
+  /** Only the student may read an attempt that does not exist. */
   subscribeToAttempt(testId: string, studentId: string): Subscription<Attempt | null>;
+  /** For a linked parent. Emits null when the ward has no attempt. */
+  subscribeToWardAttempt(testId: string, studentId: string): Subscription<Attempt | null>;
   fetchAttempt(testId: string, studentId: string): Promise<Attempt | null>;
   /** For the student and linked parents. The latest closing time first. */
   subscribeToFinalizedAttempts(studentId: string, maxCount: number): Subscription<Attempt[]>;
-  /** For the student and linked parents. */
+  /** The finalized attempts of tests that have not been ranked yet. */
+  subscribeToUnrankedAttempts(studentId: string, maxCount: number): Subscription<Attempt[]>;
   subscribeToAttemptsInProgress(studentId: string, maxCount: number): Subscription<Attempt[]>;
   /** Emits the attempt while another device holds it, and null while `deviceId` does. */
   subscribeToTakeover(writer: AttemptWriter): Subscription<Attempt | null>;
   /** Merges `changes` per question. Stays pending while offline. */
   saveResponses(writer: AttemptWriter, changes: AttemptResponses): Promise<void>;
 }
+
+const IS_FINALIZED = where('status', 'in', ['submitted', 'auto_submitted']);
 
 export function createAttemptService({ firestore }: FirebaseClient): AttemptService {
   function getReference(testId: string, studentId: string): DocumentReference {
@@ -51,32 +57,44 @@ export function createAttemptService({ firestore }: FirebaseClient): AttemptServ
     );
   }
 
+  function subscribeToTestAttempt(
+    testId: string,
+    studentId: string,
+    ...constraints: QueryConstraint[]
+  ): Subscription<Attempt | null> {
+    return mapSubscription(
+      subscribeToAttempts(studentId, where('testId', '==', testId), ...constraints, limit(1)),
+      ([attempt]) => attempt ?? null,
+    );
+  }
+
   return {
-    subscribeToAttempt: (testId, studentId) => subscribeToDocument(getReference(testId, studentId)),
+    subscribeToAttempt: (testId, studentId) => observer =>
+      subscribeToDocument<Attempt>(getReference(testId, studentId))({
+        ...observer,
+        // Until the server answers, a pending write appears as a document of only its own fields.
+        onData(attempt) {
+          if (attempt === null || 'status' in attempt) {
+            observer.onData(attempt);
+          }
+        },
+      }),
+
+    subscribeToWardAttempt: subscribeToTestAttempt,
 
     fetchAttempt: (testId, studentId) => fetchDocument(getReference(testId, studentId)),
 
     subscribeToFinalizedAttempts: (studentId, maxCount) =>
-      subscribeToAttempts(
-        studentId,
-        where('status', 'in', ['submitted', 'auto_submitted']),
-        orderBy('closesAt', 'desc'),
-        limit(maxCount),
-      ),
+      subscribeToAttempts(studentId, IS_FINALIZED, orderBy('closesAt', 'desc'), limit(maxCount)),
+
+    subscribeToUnrankedAttempts: (studentId, maxCount) =>
+      subscribeToAttempts(studentId, IS_FINALIZED, where('rank', '==', null), limit(maxCount)),
 
     subscribeToAttemptsInProgress: (studentId, maxCount) =>
       subscribeToAttempts(studentId, where('status', '==', 'in_progress'), limit(maxCount)),
 
     subscribeToTakeover: ({ testId, studentId, deviceId }) =>
-      mapSubscription(
-        subscribeToAttempts(
-          studentId,
-          where('testId', '==', testId),
-          where('deviceId', '!=', deviceId),
-          limit(1),
-        ),
-        ([attempt]) => attempt ?? null,
-      ),
+      subscribeToTestAttempt(testId, studentId, where('deviceId', '!=', deviceId)),
 
     saveResponses({ testId, studentId, deviceId }, changes) {
       // Merging an empty map replaces the stored map, which would erase every entry.
