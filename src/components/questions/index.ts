@@ -4,4 +4,5 @@ export * from './optionLetters';
 export * from './OptionList';
 export * from './OptionRow';
 export * from './QuestionHeading';
+export * from './QuestionPage';
 export * from './QuestionPrompt';

@@ -1,5 +1,101 @@
-import type { ReactNode } from 'react';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSkeleton, IconButton, ItemList, PillGroup, Screen, TabHeader } from '../../components';
+import { getLoadedData, mapLoadState } from '../../hooks/loadState';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { InProgressCard, OpenTestCard } from './list/TestCards';
+import type { TestItem } from './list/testItems';
+import { DoneTestRow, MissedTestRow, UpcomingTestRow } from './list/TestRows';
+import { useTestHistory } from './list/useTestHistory';
+import { useTestItems } from './list/useTestItems';
+
+const FILTERS = ['all', 'open', 'upcoming', 'done'] as const;
+type Filter = (typeof FILTERS)[number];
+
+const FILTER_BY_KIND: Record<TestItem['kind'], Filter> = {
+  inProgress: 'open',
+  open: 'open',
+  upcoming: 'upcoming',
+  done: 'done',
+  missed: 'done',
+};
+
+function filterItems(items: TestItem[], filter: Filter): TestItem[] {
+  return items.filter(item => filter === 'all' || FILTER_BY_KIND[item.kind] === filter);
+}
+
+function renderItem(item: TestItem): ReactElement {
+  switch (item.kind) {
+    case 'inProgress':
+      return <InProgressCard key={item.id} item={item} />;
+    case 'open':
+      return <OpenTestCard test={item.test} />;
+    case 'upcoming':
+      return <UpcomingTestRow test={item.test} />;
+    case 'missed':
+      return <MissedTestRow test={item.test} />;
+    case 'done':
+      return <DoneTestRow attempt={item.attempt} closesAt={item.closesAt} />;
+  }
+}
 
 export function StudentTestsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useMainNavigation();
+  const [filter, setFilter] = useState<Filter>('all');
+  const history = useTestHistory();
+  const { state, localItems } = useTestItems(history.state);
+  const isPaged = filter === 'all' || filter === 'done';
+
+  function getFilterLabel(value: Filter): string {
+    const label = t(`tests.list.filters.${value}`);
+    const itemCount = filterItems(getLoadedData(state) ?? [], value).length;
+    if (value === 'all' || itemCount === 0) {
+      return label;
+    }
+    return `${label} ${itemCount}${value === 'done' && history.hasMore ? '+' : ''}`;
+  }
+
+  return (
+    <Screen
+      offlineMessage={t('tests.list.offline')}
+      header={
+        <>
+          <TabHeader
+            title={t('common.tabs.Tests')}
+            actions={
+              <IconButton
+                icon={ChartLine}
+                accessibilityLabel={t('home.performance')}
+                onPress={() => navigate('Performance')}
+              />
+            }
+          />
+          <PillGroup
+            options={FILTERS.map(value => ({ value, label: getFilterLabel(value) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
+    >
+      <ItemList
+        key={filter}
+        state={mapLoadState(state, items => filterItems(items, filter))}
+        hasMore={isPaged && history.hasMore}
+        loadMore={isPaged ? history.loadMore : undefined}
+        header={state.status !== 'content' && localItems.length > 0 && localItems.map(renderItem)}
+        renderItem={renderItem}
+        getItemType={item => item.kind}
+        skeleton={<CardSkeleton count={3} />}
+        empty={{
+          icon: ClipboardList,
+          title: t(`tests.list.empty.${filter}.title`),
+          message: t(`tests.list.empty.${filter}.message`),
+        }}
+      />
+    </Screen>
+  );
 }

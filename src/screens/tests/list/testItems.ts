@@ -1,0 +1,101 @@
+import { countAnswers, getTestAvailability, type Attempt, type Test } from '@lamplight/domain';
+
+export interface InProgressItem {
+  kind: 'inProgress';
+  /** The test's ID. */
+  id: string;
+  title: string;
+  deadline: number;
+  questionCount: number;
+  /** The server's count. This device's copy of the attempt takes precedence. */
+  answeredCount: number;
+}
+
+export type TestItem =
+  | InProgressItem
+  | { kind: 'open' | 'upcoming' | 'missed'; id: string; test: Test }
+  | { kind: 'done'; id: string; attempt: Attempt; closesAt: number };
+
+/** A test, an attempt, or both. An attempt has no test after the student has left its batch. */
+export interface TestRecord {
+  id: string;
+  closesAt: number;
+  test?: Test;
+  attempt?: Attempt;
+}
+
+export type AttemptInProgress = Pick<
+  Attempt,
+  'testId' | 'testTitle' | 'deadline' | 'questionCount' | 'answers'
+>;
+
+const KIND_ORDER = { inProgress: 0, open: 1, upcoming: 2, done: 3, missed: 3 };
+
+/** Pairs tests with finalized attempts, the latest closing time first. */
+export function joinTestRecords(
+  tests: readonly Test[],
+  attempts: readonly Attempt[],
+): TestRecord[] {
+  const records = new Map<string, TestRecord>();
+  for (const attempt of attempts) {
+    records.set(attempt.testId, { id: attempt.testId, closesAt: attempt.closesAt, attempt });
+  }
+  for (const test of tests) {
+    records.set(test.id, { ...records.get(test.id), id: test.id, closesAt: test.closesAt, test });
+  }
+  return [...records.values()].sort((left, right) => right.closesAt - left.closesAt);
+}
+
+export function createInProgressItem(attempt: AttemptInProgress): InProgressItem {
+  const { testId: id, testTitle: title, deadline, questionCount } = attempt;
+  const answeredCount = countAnswers(attempt);
+  return { kind: 'inProgress', id, title, deadline, questionCount, answeredCount };
+}
+
+function createItem({ id, closesAt, test, attempt }: TestRecord, serverTime: number): TestItem {
+  if (attempt !== undefined) {
+    return { kind: 'done', id, attempt, closesAt };
+  }
+  const availability = getTestAvailability(test!, serverTime);
+  return { kind: availability === 'closed' ? 'missed' : availability, id, test: test! };
+}
+
+function getSortTime(item: TestItem): number {
+  switch (item.kind) {
+    case 'inProgress':
+      return item.deadline;
+    case 'open':
+      return item.test.closesAt;
+    case 'upcoming':
+      return item.test.opensAt;
+    case 'done':
+      return -item.closesAt;
+    case 'missed':
+      return -item.test.closesAt;
+  }
+}
+
+/**
+ * Returns one item a test: in progress, open and upcoming by urgency, then the rest from the
+ * latest. A finalized attempt in `records` overrides a stale entry in `attemptsInProgress`.
+ */
+export function createTestItems(
+  records: readonly TestRecord[],
+  attemptsInProgress: readonly AttemptInProgress[],
+  serverTime: number,
+): TestItem[] {
+  const items = new Map<string, TestItem>();
+  const newItems = [
+    ...records.map(record => createItem(record, serverTime)),
+    ...attemptsInProgress.map(createInProgressItem),
+  ];
+  for (const item of newItems) {
+    if (items.get(item.id)?.kind !== 'done') {
+      items.set(item.id, item);
+    }
+  }
+  return [...items.values()].sort(
+    (left, right) =>
+      KIND_ORDER[left.kind] - KIND_ORDER[right.kind] || getSortTime(left) - getSortTime(right),
+  );
+}

@@ -1,0 +1,102 @@
+import { getQuestionOutcome } from '@lamplight/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Badge, Button, IconButton, ProgressBar, Screen, ScreenHeader } from '../../../components';
+import {
+  ExplanationCard,
+  OptionList,
+  QuestionHeading,
+  QuestionPage,
+  QuestionPrompt,
+} from '../../../components/questions';
+import { AskDoubtButton } from '../shared/AskDoubtButton';
+import type { PracticeSession } from './usePracticeSession';
+
+export function PracticeQuestion({ session }: { session: PracticeSession }): ReactNode {
+  const { t } = useTranslation();
+  const { items, position, answers, moveBy, finishSession } = session;
+  const { id, test, question } = items[position]!;
+  const answer = answers[id] ?? null;
+  const isAnswered = answer !== null;
+  const isLast = position === items.length - 1;
+  const answeredCount = Object.keys(answers).length;
+
+  function selectOption(optionIndex: number): void {
+    session.selectOption(optionIndex);
+    AccessibilityInfo.announceForAccessibility(
+      t(`tests.review.states.${getQuestionOutcome(question, optionIndex)}`),
+    );
+  }
+
+  return (
+    <Screen
+      hasGradient={false}
+      header={
+        <>
+          <ScreenHeader
+            title={t('tests.practice.title')}
+            subtitle={test.title}
+            actions={
+              !isLast && (
+                <Button variant="text" label={t('tests.practice.end')} onPress={finishSession} />
+              )
+            }
+          />
+          <ProgressBar
+            fraction={answeredCount / items.length}
+            accessibilityLabel={t('tests.answeredCount', {
+              answeredCount,
+              questionCount: items.length,
+            })}
+          />
+        </>
+      }
+      footer={
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            shape="square"
+            accessibilityLabel={t('common.previous')}
+            isDisabled={position === 0}
+            onPress={() => moveBy(-1)}
+          />
+          {isAnswered && <AskDoubtButton test={test} question={question} />}
+          {isLast ? (
+            <Button
+              fill
+              variant="strong"
+              label={t('tests.runner.finish')}
+              onPress={finishSession}
+            />
+          ) : (
+            <Button
+              fill
+              variant={isAnswered ? 'primary' : 'secondary'}
+              label={t(isAnswered ? 'common.next' : 'tests.practice.skip')}
+              trailingIcon={ChevronRight}
+              onPress={() => moveBy(1)}
+            />
+          )}
+        </>
+      }
+    >
+      <QuestionPage questionKey={id} onSwipe={moveBy}>
+        <QuestionHeading questionNumber={position + 1} questionCount={items.length}>
+          {question.subject !== null && <Badge label={question.subject} />}
+        </QuestionHeading>
+        <QuestionPrompt question={question} isCompact />
+        <OptionList
+          options={question.options}
+          selectedIndex={answer}
+          selectedNote={t('tests.review.answer.own')}
+          correctIndexes={isAnswered ? question.correctIndexes : undefined}
+          onSelect={isAnswered ? undefined : selectOption}
+        />
+        {isAnswered && <ExplanationCard questionKey={question} />}
+      </QuestionPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { calculatePenaltyMarks, isKeyReleased, type Attempt, type Test } from '@lamplight/domain';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components';
+import { useMainNavigation } from '../../../hooks/useMainNavigation';
+import { useProfile } from '../../../hooks/useUserScope';
+import { OutcomeCard } from '../shared/OutcomeCard';
+import { ResultNotices } from './ResultNotices';
+import { ScoreCard } from './ScoreCard';
+import { SubjectScores } from './SubjectScores';
+
+interface AttemptResultProps {
+  /** Finalized. */
+  attempt: Attempt;
+  test: Test | null;
+}
+
+export function AttemptResult({ attempt, test }: AttemptResultProps): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useMainNavigation();
+  const isOwnAttempt = useProfile().id === attempt.studentId;
+  const counts = {
+    correctCount: attempt.correctCount ?? 0,
+    wrongCount: attempt.wrongCount ?? 0,
+    unansweredCount: attempt.unansweredCount ?? 0,
+  };
+  const practiceCount = counts.wrongCount + counts.unansweredCount;
+  const canPractice = isOwnAttempt && test !== null && isKeyReleased(test, attempt);
+
+  return (
+    <>
+      <ScoreCard attempt={attempt} counts={counts} closesAt={(test ?? attempt).closesAt} />
+      <ResultNotices attempt={attempt} />
+      <OutcomeCard {...counts} penaltyMarks={calculatePenaltyMarks({ ...attempt, ...counts })} />
+      <SubjectScores subjectScores={attempt.subjectScores ?? []} />
+      {canPractice && practiceCount > 0 && (
+        <ListRow
+          icon={Repeat}
+          tone="flagged"
+          title={t('tests.result.practiceTitle')}
+          subtitle={t('tests.result.practiceMessage', { count: practiceCount })}
+          onPress={() => navigate('Practice', { testIds: [attempt.testId] })}
+        />
+      )}
+    </>
+  );
+}

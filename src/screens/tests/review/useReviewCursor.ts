@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import {
+  filterReviewItems,
+  listReviewFilters,
+  type ReviewFilter,
+  type ReviewItem,
+} from './reviewItems';
+
+interface ReviewCursor {
+  filters: ReviewFilter[];
+  filter: ReviewFilter;
+  item: ReviewItem;
+  isFirst: boolean;
+  isLast: boolean;
+  selectFilter: (filter: ReviewFilter) => void;
+  /** Switches to all questions when the current filter leaves this one out. */
+  selectQuestion: (questionIndex: number) => void;
+  moveBy: (offset: number) => void;
+}
+
+/** The current filter and question. It starts on the wrong answers, when there are any. */
+export function useReviewCursor(items: ReviewItem[]): ReviewCursor {
+  const [selection, setSelection] = useState({ filter: 'wrong' as ReviewFilter, questionIndex: 0 });
+  const filters = listReviewFilters(items);
+  // A regrade, or the release of the key, can empty the selected filter.
+  const filter = filters.includes(selection.filter) ? selection.filter : 'all';
+  const filteredItems = filterReviewItems(items, filter);
+  const findPosition = (questionIndex: number): number =>
+    filteredItems.findIndex(item => item.questionIndex === questionIndex);
+  const position = Math.max(findPosition(selection.questionIndex), 0);
+
+  function selectQuestion(questionIndex: number): void {
+    setSelection({ filter: findPosition(questionIndex) === -1 ? 'all' : filter, questionIndex });
+  }
+
+  return {
+    filters,
+    filter,
+    item: filteredItems[position]!,
+    isFirst: position === 0,
+    isLast: position === filteredItems.length - 1,
+    selectFilter: selectedFilter => setSelection({ filter: selectedFilter, questionIndex: 0 }),
+    selectQuestion,
+    moveBy(offset) {
+      const item = filteredItems[position + offset];
+      if (item) {
+        selectQuestion(item.questionIndex);
+      }
+    },
+  };
+}
