@@ -1,9 +1,26 @@
-import {
-  unconfiguredLiveRoomProvider,
-  type LiveRoomProvider,
-} from '../../../functions/src/classes/liveRoomProvider';
+import { AppError } from '@lamplight/domain';
+import type { LiveRoomProvider } from '../../../functions/src/classes/liveRoomProvider';
+import { postJson } from '../postJson';
 import type { FakeFunctionsContext } from '../types';
+import { createToken, isSignatureValid, SIGNATURE_HEADER } from './signatures';
 
-export function createFakeLiveRoomProvider(_context: FakeFunctionsContext): LiveRoomProvider {
-  return unconfiguredLiveRoomProvider;
+export function createFakeLiveRoomProvider({ baseUrl }: FakeFunctionsContext): LiveRoomProvider {
+  return {
+    async openRoom(roomName) {
+      await postJson(`${baseUrl}/rooms/${roomName}/open`, {});
+    },
+
+    createAccessToken: async grant => createToken(grant),
+
+    async closeRoom(roomName) {
+      await postJson(`${baseUrl}/rooms/${roomName}/close`, {});
+    },
+
+    async verifyRecordingCallback({ rawBody, headers }) {
+      if (!isSignatureValid(rawBody, headers[SIGNATURE_HEADER])) {
+        throw new AppError('permission_denied', `${SIGNATURE_HEADER} does not match the body`);
+      }
+      return JSON.parse(rawBody.toString());
+    },
+  };
 }

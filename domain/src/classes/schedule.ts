@@ -7,7 +7,7 @@ import {
   parseIndiaDateTime,
   toIndiaDate,
 } from '../time';
-import type { ClassSession } from './types';
+import type { ClassDetails, ClassSession } from './types';
 
 export const MAX_SERIES_CLASS_COUNT = 200;
 export const MIN_CLASS_DURATION_MIN = 10;
@@ -16,6 +16,9 @@ export const MAX_CLASS_DURATION_MIN = 360;
 export const MAX_PARTICIPANT_COUNT = 300;
 /** How long before `startAt` a class can start. Students are reminded at the same time. */
 export const EARLY_START_MS = 15 * MINUTE_MS;
+
+/** Lets a teacher schedule a class for the current minute and take a moment to save it. */
+const MAX_BACKDATING_MS = 5 * MINUTE_MS;
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -82,6 +85,10 @@ export function hasOverlap(first: TimeSlot, second: TimeSlot): boolean {
   return first.startAt < getScheduledEnd(second) && second.startAt < getScheduledEnd(first);
 }
 
+export function isTooLateToSchedule(startAt: number, time: number): boolean {
+  return startAt < time - MAX_BACKDATING_MS;
+}
+
 export function isStartWindowOpen({ startAt }: Pick<TimeSlot, 'startAt'>, time: number): boolean {
   return time >= startAt - EARLY_START_MS;
 }
@@ -93,4 +100,30 @@ export function canManageSession(
   userId: string,
 ): boolean {
   return teacherIds.includes(userId) && (teacherId === userId || !teacherIds.includes(teacherId));
+}
+
+/**
+ * Applies to `session` the fields in which `details` differs from `editedSession`, so that an edit
+ * of a series keeps what was set for one class only. A later class also keeps its date.
+ */
+export function applySessionEdit(
+  session: ClassSession,
+  editedSession: ClassSession,
+  details: ClassDetails,
+): ClassSession {
+  function selectValue<Field extends keyof ClassDetails>(field: Field): ClassDetails[Field] {
+    const source: ClassDetails = details[field] === editedSession[field] ? session : details;
+    return source[field];
+  }
+  const dateSource = session.id === editedSession.id ? details : session;
+  return {
+    ...session,
+    title: selectValue('title'),
+    isSpecial: selectValue('isSpecial'),
+    durationMin: selectValue('durationMin'),
+    startAt:
+      details.startAt === editedSession.startAt
+        ? session.startAt
+        : replaceTimeOfDay(dateSource.startAt, details.startAt),
+  };
 }

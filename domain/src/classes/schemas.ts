@@ -25,7 +25,6 @@ export const classDetailsSchema = z.object({
   startAt: epochMsSchema,
   durationMin: classDurationSchema,
 });
-export type ClassDetails = z.infer<typeof classDetailsSchema>;
 
 function validateSeries(timing: ClassTiming, context: z.RefinementCtx): void {
   function addIssue(field: keyof ClassTiming, message: string): void {

@@ -32,6 +32,9 @@ export interface ClassSession {
   recordingUrl: string | null;
 }
 
+/** The fields of a scheduled class that its teacher can edit. */
+export type ClassDetails = Pick<ClassSession, 'title' | 'isSpecial' | 'startAt' | 'durationMin'>;
+
 export interface AttendanceInterval {
   joinedAt: number;
   leftAt: number;

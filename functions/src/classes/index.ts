@@ -1,3 +1,33 @@
 import type { FunctionArea } from '../common/types';
+import { cancelSessions, updateSessions } from './changeSessions';
+import { finalizeEndedSessions } from './finalizeEndedSessions';
+import { answerHand, endSession, startSession } from './hostSession';
+import { joinSession } from './joinSession';
+import { listSessionClashes } from './listSessionClashes';
+import { createRecordingEndpoint } from './receiveRecording';
+import { scheduleSessions } from './scheduleSessions';
+import {
+  closeOverdueSessions,
+  refreshParticipantCounts,
+  remindUpcomingSessions,
+} from './sessionSweeps';
 
-export const classArea: FunctionArea = { callables: {} };
+export const classArea: FunctionArea = {
+  callables: {
+    scheduleSessions,
+    listSessionClashes,
+    updateSessions,
+    cancelSessions,
+    startSession,
+    joinSession,
+    endSession,
+    answerHand,
+  },
+  sweeps: {
+    remindUpcomingSessions,
+    closeOverdueSessions,
+    refreshParticipantCounts,
+    finalizeEndedSessions,
+  },
+  createEndpoints: dependencies => ({ receiveRecording: createRecordingEndpoint(dependencies) }),
+};
