@@ -10,6 +10,7 @@ const NAME_COPIES = [
   { collection: 'studentRanks', idField: 'studentId', nameField: 'studentName' },
   { collection: 'parentLinks', idField: 'studentId', nameField: 'studentName' },
   { collection: 'parentLinks', idField: 'parentId', nameField: 'parentName' },
+  { collection: 'sessions', idField: 'teacherId', nameField: 'teacherName' },
 ];
 
 /** Copies a user's current name to the directory, to NAME_COPIES and to the batches that they teach. */

@@ -18,6 +18,8 @@ interface ItemListProps<Item> {
   /** Null shows nothing for an empty list, when the header has the only rows. */
   empty: EmptyStateProps | null;
   skeleton?: ReactNode;
+  /** Shows the other states as one row, for a list that has little room. */
+  isCompact?: boolean;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   hasMore?: boolean;
@@ -31,6 +33,7 @@ export function ItemList<Item extends { id: string }>({
   getItemType,
   empty,
   skeleton,
+  isCompact,
   header,
   hasMore,
   loadMore,
@@ -45,7 +48,12 @@ export function ItemList<Item extends { id: string }>({
       ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
       ListEmptyComponent={
         empty === null && state.status === 'content' ? null : (
-          <StateView state={state} skeleton={skeleton} empty={empty ?? undefined}>
+          <StateView
+            state={state}
+            skeleton={skeleton}
+            isCompact={isCompact}
+            empty={empty ?? undefined}
+          >
             {() => null}
           </StateView>
         )
