@@ -1,4 +1,9 @@
-import { createDraftContent, type DraftContent, type DraftQuestion } from '@lamplight/domain';
+import {
+  createDraftContent,
+  type DraftContent,
+  type DraftQuestion,
+  type TestDraft,
+} from '@lamplight/domain';
 
 /** The key of question `index` is option `index % 4`. */
 export function buildDraftQuestion(
@@ -30,4 +35,38 @@ export function buildDraftContent(fields: Partial<DraftContent> = {}): DraftCont
     questions: buildDraftQuestions(3),
     ...fields,
   };
+}
+
+/** Returns the first save of a draft. */
+export function buildDraft(
+  authorId: string,
+  fields: Partial<DraftContent> = {},
+): Omit<TestDraft, 'id'> {
+  return {
+    authorId,
+    content: buildDraftContent(fields),
+    revision: 1,
+    editId: 'first-edit',
+    updatedAt: Date.now(),
+  };
+}
+
+interface PaperQuestion {
+  text: string;
+  options: string[];
+  correctIndex: number | null;
+  explanation?: string;
+  subject?: string;
+}
+
+/** Formats `questions` as a teacher would paste them. */
+export function formatPaper(questions: PaperQuestion[]): string {
+  const blocks = questions.map(({ text, options, correctIndex, explanation, subject }, index) => [
+    `${index + 1}. ${text}`,
+    ...options.map((option, optionIndex) => `(${'abcdef'[optionIndex]}) ${option}`),
+    correctIndex !== null && `Ans: ${'abcdef'[correctIndex]}`,
+    explanation && `Explanation: ${explanation}`,
+    subject && `Subject: ${subject}`,
+  ]);
+  return blocks.map(lines => lines.filter(Boolean).join('\n')).join('\n\n');
 }

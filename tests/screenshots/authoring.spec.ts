@@ -1,0 +1,161 @@
+import { applyPreset, EXAM_PRESETS, toDraftQuestion } from '@lamplight/domain';
+import { questionBank } from '../../dev/seed/questionBank';
+import { TEST_LOGINS } from '../../dev/testLogins';
+import { fillField, openTab, pressButton } from '../e2e/pages/account';
+import { chooseFile, chooseRadio } from '../e2e/pages/authoring';
+import { buildDraft, formatPaper } from '../support/draftFactory';
+import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
+
+const TITLE = 'NORCET Mock 11';
+const QUESTIONS = questionBank
+  .slice(0, 100)
+  .map((question, index) => toDraftQuestion(`q${index}`, { ...question, marks: 1 }));
+
+async function openMockDraft({ backend, openDevice, t }, questions = QUESTIONS) {
+  const teacher = await backend.createUser('teacher');
+  const batch = await backend.createBatch({ name: 'NORCET Morning', teachers: [teacher] });
+  await backend.createStudents(batch, 40);
+  const draft = buildDraft(teacher.id, { title: TITLE, batchId: batch.id, questions });
+  await backend.firestore
+    .collection('testDrafts')
+    .add({ ...draft, content: applyPreset(draft.content, EXAM_PRESETS[0]) });
+  const device = await openDevice(teacher);
+  await openTab(device.page, t('common.tabs.Tests'));
+  await device.page.getByRole('button', { name: TITLE }).click();
+  await expect(device.page.getByText(t('authoring.save.saved'))).toBeVisible();
+  return device;
+}
+
+test('tests tab', async ({ openDevice, t }) => {
+  const { page } = await openDevice(TEST_LOGINS.meera);
+  await page.getByRole('button', { name: 'Paediatrics revision' }).scrollIntoViewIfNeeded();
+  await capture(page, 'home-rows');
+  await openTab(page, t('common.tabs.Tests'));
+  await expect(page.getByRole('heading', { name: t('authoring.list.filters.open') })).toBeVisible();
+  await capture(page, 'list');
+  await chooseRadio(page, t('authoring.list.filters.results'));
+  await capture(page, 'list-results');
+  await chooseRadio(page, new RegExp(t('authoring.list.filters.drafts')));
+  await capture(page, 'list-drafts');
+  await chooseRadio(page, new RegExp(t('authoring.list.filters.upcoming')));
+  await page.getByRole('button', { name: 'NORCET Morning' }).first().click();
+  await pressButton(page, t('common.moreActions'));
+  await capture(page, 'actions');
+  await pressButton(page, t('authoring.actions.extend'));
+  await capture(page, 'actions-extend');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close'), exact: true })
+    .click();
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('authoring.actions.copy'));
+  await capture(page, 'actions-copy');
+});
+
+for (const state of ['empty', 'loading', 'error', 'offline']) {
+  test(`tests tab: ${state}`, async ({ backend, openDevice, t }) => {
+    const device = await openDevice((await backend.createClassroom()).teacher);
+    const { page } = device;
+    await expect(page.getByText(t('authoring.home.emptyTitle'))).toBeVisible();
+    const { prepare, expectedText } = {
+      empty: { expectedText: t('authoring.list.empty.all.title') },
+      loading: { prepare: () => holdReads(page) },
+      error: { prepare: () => failReads(page), expectedText: t('common.loadFailed') },
+      offline: { prepare: device.goOffline, expectedText: t('common.offline.message') },
+    }[state];
+    await prepare?.();
+    await openTab(page, t('common.tabs.Tests'));
+    await expect(page.getByText(expectedText ?? t('authoring.newTest')).last()).toBeVisible();
+    await capture(page, `list-${state}`);
+  });
+}
+
+test('editor', async ({ backend, openDevice, t }) => {
+  const { page } = await openMockDraft({ backend, openDevice, t });
+  await capture(page, 'questions');
+  await pressButton(page, t('authoring.editor.questionActions', { number: 2 }));
+  await capture(page, 'question-actions');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('authoring.range.shortcut'));
+  await capture(page, 'range');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('authoring.publish.start'));
+  await capture(page, 'publish');
+  await pressButton(page, t('common.close'));
+  await chooseRadio(page, t('authoring.editor.settings'));
+  await capture(page, 'settings');
+  await page
+    .getByRole('heading', { name: t('authoring.settings.window'), exact: true })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'settings-sections');
+  await page
+    .getByRole('button', { name: t('authoring.editor.deleteDraft') })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'settings-end');
+  await pressButton(page, t('authoring.preview.open'));
+  await chooseRadio(page, /^B\./);
+  await capture(page, 'preview');
+});
+
+test('question form', async ({ backend, openDevice, t }) => {
+  const device = await openMockDraft({ backend, openDevice, t });
+  const { page } = device;
+  await page.getByRole('button', { name: QUESTIONS[1].text }).click();
+  await capture(page, 'question');
+  await page.getByRole('textbox', { name: t('authoring.question.marks') }).scrollIntoViewIfNeeded();
+  await capture(page, 'question-end');
+  await device.goOffline();
+  await chooseFile(page.getByRole('button', { name: t('authoring.image.add') }), {
+    name: 'figure.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  await expect(page.getByText(t('authoring.image.uploading'))).toBeVisible();
+  await capture(page, 'question-offline');
+});
+
+test('problems and key grid', async ({ backend, openDevice, t }) => {
+  const questions = QUESTIONS.map((question, index) => ({
+    ...question,
+    correctIndex: index % 3 === 1 ? null : question.correctIndex,
+    options: index === 2 ? ['', ...question.options] : question.options,
+  }));
+  const { page } = await openMockDraft({ backend, openDevice, t }, questions);
+  await pressButton(page, t('authoring.publish.start'));
+  await capture(page, 'publish-problems');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('authoring.problems.key_missing') })
+    .click();
+  await chooseRadio(page, `${t('common.all')} 100`);
+  await capture(page, 'key-grid');
+  await pressButton(page, t('authoring.keys.paste'));
+  await fillField(page, t('authoring.keys.list'), '1-b 2-d 5-a 8-e');
+  await capture(page, 'key-paste');
+});
+
+test('import', async ({ backend, openDevice, t }) => {
+  const { page } = await openMockDraft({ backend, openDevice, t }, []);
+  const paper = formatPaper(QUESTIONS)
+    .replace(/\(b\)/, '(c)')
+    .replace(/(31 drops[^]*?)Ans: \w/, '$1Ans: a, c');
+  await chooseRadio(page, t('authoring.editor.questions'));
+  await capture(page, 'questions-empty');
+  await pressButton(page, t('authoring.import.title'));
+  await capture(page, 'import');
+  await fillField(page, t('authoring.import.paste'), 'Dear students, the test is on Monday.');
+  await pressButton(page, t('authoring.import.check'));
+  await capture(page, 'import-error');
+  await fillField(page, t('authoring.import.paste'), `Weekly test 4\n\n${paper}`);
+  await pressButton(page, t('authoring.import.check'));
+  await capture(page, 'import-review');
+  await chooseRadio(page, `${t('authoring.import.skipped')} 1`);
+  await capture(page, 'import-skipped');
+  await chooseRadio(page, `${t('common.all')} 100`);
+  await capture(page, 'import-all');
+  await page
+    .getByRole('button', { name: `${t('authoring.import.fix')}:` })
+    .first()
+    .click();
+  await capture(page, 'import-fix');
+});
