@@ -57,6 +57,14 @@ export function isPastDue({ dueAt }: Pick<Assignment, 'dueAt'>, time: number): b
   return time > dueAt;
 }
 
+/** Orders upcoming assignments soonest first, followed by overdue ones, latest first. */
+export function sortByUrgency<Item extends Assignment>(items: Item[], time: number): Item[] {
+  return [
+    ...items.filter(item => !isPastDue(item, time)).sort((a, b) => a.dueAt - b.dueAt),
+    ...items.filter(item => isPastDue(item, time)).sort((a, b) => b.dueAt - a.dueAt),
+  ];
+}
+
 export const feedbackSchema = createOptionalTextSchema(MAX_FEEDBACK_LENGTH);
 
 /** Parses a text field's number, with at most two decimals. */

@@ -1,5 +1,98 @@
-import type { ReactNode } from 'react';
+import {
+  DOUBT_STATUSES,
+  DOUBT_SUBJECTS,
+  type DoubtStatus,
+  type DoubtSubject,
+} from '@lamplight/domain';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemList, PillGroup, type EmptyStateProps } from '../../components';
+import { useServices } from '../../hooks/useAppScope';
+import { useOwnBatches } from '../../hooks/useOwnBatches';
+import { usePagedSubscription } from '../../hooks/useSubscription';
+import { useProfile } from '../../hooks/useUserScope';
+import { DoubtCard } from './DoubtCard';
+import { FailedReplies } from './FailedReplies';
+import { FilterPill } from './FilterPill';
 
 export function DoubtInbox(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { doubts } = useServices();
+  const { batchIds } = useProfile();
+  const batches = useOwnBatches();
+  const [status, setStatus] = useState<DoubtStatus>('open');
+  const [batchId, setBatchId] = useState<string | null>(null);
+  const [subject, setSubject] = useState<DoubtSubject | null>(null);
+
+  const filter = { batchIds: batchId === null ? batchIds : [batchId], status, subject };
+  const page = usePagedSubscription(['doubtInbox', filter], maxCount =>
+    doubts.subscribeToInbox(filter, maxCount),
+  );
+
+  const empty: EmptyStateProps =
+    status === 'open' && batchId === null && subject === null
+      ? {
+          icon: CircleCheckBig,
+          tone: 'success',
+          title: t('doubts.inbox.emptyTitle'),
+          message: t('doubts.inbox.emptyMessage'),
+        }
+      : {
+          icon: SearchX,
+          title: t('doubts.inbox.noMatchTitle'),
+          message: t('doubts.inbox.noMatchMessage'),
+        };
+
+  return (
+    <ItemList
+      {...page}
+      empty={empty}
+      header={
+        <>
+          <PillGroup options={[]} value={null} onChange={() => undefined}>
+            <FilterPill
+              title={t('doubts.inbox.status')}
+              options={DOUBT_STATUSES.map(value => ({
+                value,
+                label: t(`doubts.statuses.${value}`),
+              }))}
+              value={status}
+              onChange={setStatus}
+            />
+            <FilterPill
+              title={t('doubts.subject')}
+              options={[
+                { value: null, label: t('doubts.inbox.allSubjects') },
+                ...DOUBT_SUBJECTS.map(value => ({ value, label: t(`doubts.subjects.${value}`) })),
+              ]}
+              value={subject}
+              onChange={setSubject}
+            />
+            {batches.length > 1 && (
+              <FilterPill
+                title={t('common.batch')}
+                options={[
+                  { value: null, label: t('doubts.inbox.allBatches') },
+                  ...batches.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
+                value={batchId}
+                onChange={setBatchId}
+              />
+            )}
+          </PillGroup>
+          <FailedReplies />
+        </>
+      }
+      renderItem={doubt => (
+        <DoubtCard
+          doubt={doubt}
+          byline={[doubt.studentName, batches.find(({ id }) => id === doubt.batchId)?.name]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      )}
+    />
+  );
 }

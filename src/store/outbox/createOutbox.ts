@@ -15,7 +15,7 @@ export interface Outbox {
   itemStore: StoreApi<{ items: OutboxItem[] }>;
   /** The upload progress of each item in flight, by item ID. */
   progressStore: StoreApi<Record<string, number>>;
-  /** Takes ownership of the attachments' local files, and returns the item's ID. */
+  /** Owns the attachments' local files from now on, and returns the ID. Ignores a queued `id`. */
   enqueue<Payload>(
     sender: OutboxSender<Payload>,
     options: { payload: Payload; id?: string; queueId?: string; attachments?: Attachment[] },
@@ -119,7 +119,10 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     enqueue({ kind }, { payload, id = nanoid(), queueId = id, attachments = [] }) {
       const createdAt = scope.serverClock.getTime();
       const item = { id, kind, queueId, payload, attachments, createdAt, failure: null };
-      itemStore.setState(({ items }) => ({ items: [...items, item] }));
+      const { items } = itemStore.getState();
+      if (!items.some(queuedItem => queuedItem.id === id)) {
+        itemStore.setState({ items: [...items, item] });
+      }
       return id;
     },
 

@@ -1,0 +1,124 @@
+import { AppError } from '@lamplight/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useAppScope';
+import { useOutbox, useUploadProgress } from '../../hooks/useOutbox';
+import { translateError } from '../../i18n/translateError';
+import { confirmAction } from '../../store/dialogStore';
+import type { OutboxFailure, OutboxItem } from '../../store/outbox';
+import { IconLabel } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconCircle } from '../Icon';
+import { Column, Row } from '../Layout';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+
+function FailureActions({
+  itemId,
+  failure,
+}: {
+  itemId: string;
+  failure: OutboxFailure;
+}): ReactNode {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('material.unsent.discardTitle'),
+      message: t('material.unsent.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      outbox.discard(itemId);
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <Text variant="bodySmall" color="error" role="alert">
+        {translateError(t, new AppError(failure.code, 'not sent', failure.details))}
+      </Text>
+      <Row>
+        <Button
+          fill
+          variant="secondary"
+          isCompact
+          label={t('common.discard.confirm')}
+          onPress={confirmDiscard}
+        />
+        {/* A graded submission refuses every later attempt too. */}
+        {failure.code !== 'submission_graded' && (
+          <Button
+            fill
+            variant="strong"
+            isCompact
+            icon={RotateCw}
+            label={t('common.retry')}
+            onPress={() => outbox.retry(itemId)}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+/** An outbox item's progress, its wait for a connection, or its failure with Retry and Discard. */
+export function UnsentStatus({ item }: { item: OutboxItem }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const fraction = useUploadProgress(item);
+
+  if (item.failure) {
+    return <FailureActions itemId={item.id} failure={item.failure} />;
+  }
+  if (!isOnline) {
+    return <IconLabel icon={Clock} label={t('material.unsent.waiting')} />;
+  }
+  if (item.attachments.length === 0) {
+    return <IconLabel icon={Clock} label={t('material.unsent.sending')} />;
+  }
+  const label = t('material.unsent.uploading', { percentage: Math.round(fraction * 100) });
+  return (
+    <Column gap="xs">
+      <ProgressBar fraction={fraction} accessibilityLabel={label} />
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+interface UnsentCardProps {
+  item: OutboxItem;
+  title: string;
+  subtitle: string;
+}
+
+export function UnsentCard({ item, title, subtitle }: UnsentCardProps): ReactNode {
+  return (
+    <Card>
+      <Row gap="md">
+        <IconCircle
+          icon={item.failure ? CircleAlert : CloudUpload}
+          tone={item.failure ? 'error' : 'accent'}
+        />
+        <Column gap="none" fill>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </Column>
+      </Row>
+      <UnsentStatus item={item} />
+    </Card>
+  );
+}

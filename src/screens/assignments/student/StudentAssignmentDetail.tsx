@@ -1,0 +1,139 @@
+import { MAX_SUBMISSION_PAGE_COUNT, type StudentAssignment } from '@lamplight/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Column,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Text,
+} from '../../../components';
+import { PhotoField } from '../../../components/attachments/PhotoField';
+import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOfflineCopy } from '../../../hooks/useOfflineCopy';
+import { useProfile } from '../../../hooks/useUserScope';
+import { Instructions } from '../Instructions';
+import { useAssignment, useSubmission } from '../useAssignment';
+import { useDueLabel } from '../useDueLabel';
+import { AssignmentSummary } from './AssignmentSummary';
+import { PageGrid } from './PageGrid';
+import { UnsentSubmission } from './UnsentSubmission';
+import { useSubmissionForm } from './useSubmissionForm';
+
+function AssignmentView({ assignment }: { assignment: StudentAssignment }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInlineDateTime } = useFormatters();
+  const { isOverdue } = useDueLabel(assignment);
+  const form = useSubmissionForm(assignment);
+  const { pageDraft, unsentItem, isEditing } = form;
+  const { submission } = assignment;
+  const pageCount = pageDraft.attachments.length;
+  // Firestore reports a revision before the server has accepted it.
+  const isUnconfirmed = unsentItem !== undefined && submission?.revisionId === unsentItem.id;
+
+  function renderFooter(): ReactNode {
+    if (isEditing) {
+      return (
+        <>
+          {submission && (
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={form.cancelResubmission}
+            />
+          )}
+          <Button
+            fill
+            label={
+              pageCount > 0
+                ? t('assignments.submitPages', { count: pageCount })
+                : t('assignments.submit')
+            }
+            isDisabled={!form.canSubmit}
+            onPress={form.submit}
+          />
+        </>
+      );
+    }
+    return (
+      submission?.status === 'submitted' &&
+      !unsentItem && (
+        <Button
+          fill
+          variant="secondary"
+          icon={Pencil}
+          label={t('assignments.resubmit')}
+          onPress={form.startResubmission}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('assignments.assignment')} />}
+      offlineMessage={t('material.unsent.offlineBanner')}
+      footer={renderFooter()}
+    >
+      <ScrollContent>
+        <AssignmentSummary
+          assignment={isUnconfirmed ? { ...assignment, submission: null } : assignment}
+        />
+        {unsentItem && <UnsentSubmission item={unsentItem} />}
+        <Instructions text={assignment.instructions} />
+        {isEditing && isOverdue && <Notice tone="accent" message={t('assignments.lateWarning')} />}
+        {isEditing && (
+          <PhotoField
+            draft={pageDraft}
+            label={t('assignments.yourPages')}
+            prompt={t('assignments.pagesPrompt')}
+            hint={t('assignments.pageLimit', { pageCount, maxCount: MAX_SUBMISSION_PAGE_COUNT })}
+          />
+        )}
+        {unsentItem && <PageGrid pages={unsentItem.attachments} />}
+        {submission && !isEditing && !unsentItem && (
+          <>
+            <Column gap="none">
+              <Text variant="label" role="heading">
+                {t('assignments.yourPages')}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t('assignments.submittedAt', {
+                  time: formatInlineDateTime(submission.submittedAt),
+                })}
+              </Text>
+            </Column>
+            <PageGrid pages={submission.pageUrls.map(url => ({ file: null, url }))} />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function StudentAssignmentDetail({ assignmentId }: { assignmentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { id: studentId } = useProfile();
+  const states = combineLoadStates({
+    assignment: useOfflineCopy(`assignment/${assignmentId}`, useAssignment(assignmentId)),
+    submission: useOfflineCopy(
+      `submission/${assignmentId}`,
+      useSubmission(assignmentId, studentId),
+    ),
+  });
+  const state = mapLoadState(
+    states,
+    ({ assignment, submission }) => assignment && { ...assignment, submission },
+  );
+
+  return (
+    <LoadedScreen title={t('assignments.assignment')} state={state}>
+      {assignment => <AssignmentView assignment={assignment} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column, IconButton, Row, StoredImage, Text } from '../../../components';
+
+/** Leaves room for the marks field on the same screen. */
+const WINDOW_HEIGHT_FRACTION = 0.42;
+
+export function PageViewer({ pageUrls }: { pageUrls: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [index, setIndex] = useState(0);
+
+  return (
+    <Column gap="sm">
+      <StoredImage
+        url={pageUrls[index]}
+        accessibilityLabel={t('material.attachments.page', { number: index + 1 })}
+        style={{ height: height * WINDOW_HEIGHT_FRACTION }}
+      />
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          accessibilityLabel={t('assignments.grading.previousPage')}
+          isDisabled={index === 0}
+          onPress={() => setIndex(index - 1)}
+        />
+        <Column gap="none" fill>
+          <Text variant="label" align="center" aria-live="polite">
+            {t('material.viewer.page', { page: index + 1, pageCount: pageUrls.length })}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('assignments.grading.zoomHint')}
+          </Text>
+        </Column>
+        <IconButton
+          icon={ChevronRight}
+          accessibilityLabel={t('assignments.grading.nextPage')}
+          isDisabled={index === pageUrls.length - 1}
+          onPress={() => setIndex(index + 1)}
+        />
+      </Row>
+    </Column>
+  );
+}

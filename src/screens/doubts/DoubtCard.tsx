@@ -1,0 +1,75 @@
+import type { Doubt } from '@lamplight/domain';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, Column, Icon, Row, StoredImage, Text } from '../../components';
+import { getSubjectStyle } from '../../components/study/subjectStyles';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+interface DoubtCardProps {
+  doubt: Doubt;
+  /** Who asked, for a teacher. */
+  byline?: string;
+}
+
+export function DoubtCard({ doubt, byline }: DoubtCardProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { navigate } = useMainNavigation();
+  const { formatTimeAgo } = useFormatters();
+  const subject = t(`doubts.subjects.${doubt.subject}`);
+  const summary = doubt.text || doubt.question?.text || t('doubts.photoQuestion');
+  const timeAgo = formatTimeAgo(doubt.status === 'open' ? doubt.createdAt : doubt.updatedAt);
+
+  return (
+    <Card
+      accessibilityLabel={[summary, subject, byline, timeAgo].filter(Boolean).join(', ')}
+      onPress={() => navigate('Doubt', { doubtId: doubt.id })}
+      style={styles.card}
+    >
+      {doubt.imageUrl === null ? (
+        <View style={[styles.thumbnail, styles.questionThumbnail]}>
+          <Icon icon={ClipboardList} size={28} color="accent" />
+        </View>
+      ) : (
+        <StoredImage
+          url={doubt.imageUrl}
+          accessibilityLabel={t('doubts.photo')}
+          isThumbnail
+          style={styles.thumbnail}
+        />
+      )}
+      <Column gap="xs" fill>
+        <Text variant="label" numberOfLines={2}>
+          {summary}
+        </Text>
+        {byline !== undefined && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {byline}
+          </Text>
+        )}
+        <Row justify="space-between" wrap style={styles.details}>
+          <Badge label={subject} tone={getSubjectStyle(doubt.subject).tone} />
+          <Text variant="caption" color="textSecondary">
+            {timeAgo}
+          </Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  thumbnail: { width: 68, height: 68 },
+  questionThumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.accentTint,
+  },
+  details: { rowGap: spacing.xs },
+}));

@@ -1,0 +1,86 @@
+import { MAX_DOUBT_TEXT_LENGTH, type Doubt } from '@lamplight/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionSheet, Column, IconButton, Row, TextField } from '../../../components';
+import { PhotoErrorNotice } from '../../../components/attachments/PhotoErrorNotice';
+import { PhotoList } from '../../../components/attachments/PhotoField';
+import { usePhotoDraft } from '../../../components/attachments/usePhotoDraft';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useOutbox } from '../../../hooks/useOutbox';
+import { doubtReplySender } from '../../../store/outbox/studySenders';
+
+export function ReplyComposer({ doubt }: { doubt: Doubt }): ReactNode {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const photoDraft = usePhotoDraft(1);
+  const [text, setText] = useState('');
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const hasContent = text.trim() !== '' || photoDraft.isFull;
+  const isTooLong = text.trim().length > MAX_DOUBT_TEXT_LENGTH;
+  useDiscardGuard(hasContent);
+
+  function sendReply(): void {
+    const { id: doubtId, batchId, studentId } = doubt;
+    outbox.enqueue(doubtReplySender, {
+      queueId: doubtId,
+      attachments: photoDraft.release(),
+      payload: { doubtId, batchId, studentId, text: text.trim() },
+    });
+    photoDraft.reset();
+    setText('');
+  }
+
+  return (
+    <Column gap="sm" fill>
+      <PhotoErrorNotice draft={photoDraft} />
+      <PhotoList draft={photoDraft} />
+      <Row align="flex-end">
+        <Column fill>
+          <TextField
+            label={t('doubts.thread.reply')}
+            isLabelHidden
+            placeholder={t('doubts.thread.reply')}
+            value={text}
+            onChangeText={setText}
+            error={isTooLong ? t('errors.too_long') : undefined}
+            multiline
+            style={styles.input}
+            trailing={
+              <IconButton
+                icon={Camera}
+                shape="plain"
+                accessibilityLabel={t('doubts.thread.addPhoto')}
+                isDisabled={photoDraft.isFull}
+                onPress={() => setIsChoosingSource(true)}
+              />
+            }
+          />
+        </Column>
+        <IconButton
+          icon={Send}
+          shape="square"
+          tone="primary"
+          accessibilityLabel={t('doubts.thread.send')}
+          isDisabled={!hasContent || isTooLong}
+          onPress={sendReply}
+        />
+      </Row>
+      <ActionSheet
+        isVisible={isChoosingSource}
+        onClose={() => setIsChoosingSource(false)}
+        title={t('doubts.thread.addPhoto')}
+        actions={(['camera', 'gallery'] as const).map(source => ({
+          title: t(`material.attachments.${source}`),
+          icon: source === 'camera' ? Camera : Images,
+          onPress: () => photoDraft.pickAction.run(source),
+        }))}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120 } });
