@@ -66,9 +66,9 @@ export function createAttendanceService({ firestore }: FirebaseClient): Attendan
   const attendance = collection(firestore, 'attendance');
   const enrolments = collection(firestore, 'enrolments');
 
-  function updatePresence(sessionId: string, studentId: string, isPresent: boolean): Promise<void> {
+  function extendInterval(sessionId: string, studentId: string, changes = {}): Promise<void> {
     const reference = doc(attendance, getParticipationId(sessionId, studentId));
-    return mapErrors(updateDoc(reference, { lastSeenAt: serverTimestamp(), isPresent }));
+    return mapErrors(updateDoc(reference, { ...changes, lastSeenAt: serverTimestamp() }));
   }
 
   function subscribeForStudent<Document>(
@@ -91,8 +91,9 @@ export function createAttendanceService({ firestore }: FirebaseClient): Attendan
   return {
     subscribeToOwnAttendance: (sessionId, studentId) =>
       subscribeToParticipation(attendance, sessionId, studentId),
-    sendHeartbeat: (sessionId, studentId) => updatePresence(sessionId, studentId, true),
-    recordLeave: (sessionId, studentId) => updatePresence(sessionId, studentId, false),
+    sendHeartbeat: (sessionId, studentId) => extendInterval(sessionId, studentId),
+    recordLeave: (sessionId, studentId) =>
+      extendInterval(sessionId, studentId, { isPresent: false }),
 
     subscribeToStudentEnrolments: (studentId, batchIds) =>
       subscribeForStudent(enrolments, studentId, batchIds, limit(MAX_USER_BATCH_COUNT)),

@@ -1,0 +1,152 @@
+import type { ClassSession } from '@lamplight/domain';
+import Hand from 'lucide-react-native/icons/hand';
+import Mic from 'lucide-react-native/icons/mic';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Column,
+  IconButton,
+  IconLabel,
+  Row,
+  ScrollContent,
+  Text,
+} from '../../../components';
+import { FullScreenButton } from '../../../components/video/FullScreenButton';
+import { getLoadedData } from '../../../hooks/loadState';
+import { useProfile } from '../../../hooks/useUserScope';
+import type { RoomParticipant } from '../../../services/vendors/liveRoom';
+import { spacing } from '../../../theme';
+import { useOwnAttendance } from '../attendance/useOwnAttendance';
+import { LeaveButton } from './exitButtons';
+import { RoomScreen } from './RoomScreen';
+import { Stage } from './Stage';
+import { AttendanceProgress, QuestionCard } from './studentCards';
+import { TrackButton } from './TrackButton';
+import { UnmuteInvitation } from './UnmuteInvitation';
+import { useHeartbeat } from './useHeartbeat';
+import { useOwnHand } from './useOwnHand';
+import type { JoinedRoom } from './useRoom';
+
+/** Below this window width, the footer's labels need the room that their icons take. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
+function getHostActivity(host: RoomParticipant | undefined) {
+  if (!host) {
+    return 'away';
+  }
+  if (!host.tracks.microphone) {
+    return 'muted';
+  }
+  return host.tracks.screen ? 'sharing' : 'speaking';
+}
+
+interface StudentRoomProps {
+  session: ClassSession;
+  room: JoinedRoom;
+  onRoomFull: () => void;
+}
+
+export function StudentRoom({ session, room, onRoomFull }: StudentRoomProps): ReactNode {
+  const { t } = useTranslation();
+  const userId = useProfile().id;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const { connection, participants } = room;
+  const isConnected = room.status === 'connected';
+  const attendance = getLoadedData(useOwnAttendance(session.id));
+  const hand = useOwnHand(session, connection);
+  useHeartbeat({
+    sessionId: session.id,
+    isConnected,
+    hasIntervalEnded: attendance?.isPresent === false,
+    onRoomFull,
+  });
+
+  const self = participants.find(({ id }) => id === userId);
+  const host = participants.find(({ isHost }) => isHost);
+  const otherSpeakers = participants.filter(
+    ({ id, isHost, tracks }) => tracks.microphone && !isHost && id !== userId,
+  );
+  const isSpeaking = self?.tracks.microphone ?? false;
+  const isRaised = hand.state === 'raised';
+  const handLabel = t(`classes.hand.${isRaised ? 'lower' : 'raise'}`);
+  const handProps = { isDisabled: !isConnected, onPress: isRaised ? hand.lower : hand.raise };
+  const fullScreenButton = (
+    <FullScreenButton isFullScreen={isFullScreen} onPress={() => setIsFullScreen(!isFullScreen)} />
+  );
+  const microphoneButton = (
+    <TrackButton
+      connection={connection}
+      kind="microphone"
+      isOn={isSpeaking}
+      isDisabled={!isSpeaking}
+    />
+  );
+
+  return (
+    <RoomScreen
+      session={session}
+      isFullScreen={isFullScreen}
+      onExitFullScreen={() => setIsFullScreen(false)}
+      stage={
+        <>
+          <Stage session={session} room={room} />
+          {isFullScreen && (
+            <Row style={styles.fullScreenControls}>
+              {isSpeaking && microphoneButton}
+              <IconButton
+                {...handProps}
+                icon={Hand}
+                tone={isRaised ? 'primary' : undefined}
+                accessibilityLabel={handLabel}
+              />
+              {fullScreenButton}
+            </Row>
+          )}
+        </>
+      }
+      footer={
+        <>
+          {microphoneButton}
+          <Button {...handProps} fill icon={Hand} label={handLabel} />
+          <LeaveButton hasIcon={hasIcons} />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Row gap="md">
+          <Avatar name={session.teacherName} />
+          <Column gap="none" fill>
+            <Text variant="label">{session.teacherName}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`classes.live.hostActivity.${getHostActivity(host)}`)}
+            </Text>
+          </Column>
+          {fullScreenButton}
+        </Row>
+        {otherSpeakers.map(({ id, name }) => (
+          <IconLabel
+            key={id}
+            icon={Mic}
+            color="success"
+            label={t('classes.live.speaker', { name })}
+          />
+        ))}
+        <QuestionCard state={isSpeaking ? 'speaking' : hand.state} />
+        {attendance && <AttendanceProgress session={session} attendance={attendance} />}
+      </ScrollContent>
+      <UnmuteInvitation
+        isVisible={isConnected && self?.isInvitedToUnmute === true}
+        teacherName={session.teacherName}
+        connection={connection}
+      />
+    </RoomScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullScreenControls: { position: 'absolute', top: spacing.sm, right: spacing.md },
+});

@@ -1,0 +1,32 @@
+import { formatIndiaIsoDate, formatIndiaIsoTime } from '@lamplight/domain';
+import type { Locator, Page } from '@playwright/test';
+
+/** Ignores the same text on a screen lower in the stack. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function choosePill(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name }).click();
+}
+
+/** Opens the picker of the field whose label starts with `fieldLabel`, and confirms `epochMs`. */
+export async function pickValue(
+  page: Page,
+  fieldLabel: string,
+  mode: 'Date' | 'Time',
+  epochMs: number,
+): Promise<void> {
+  await page.getByRole('button', { name: fieldLabel }).click();
+  const picker = page.getByTestId('system-picker');
+  const format = mode === 'Date' ? formatIndiaIsoDate : formatIndiaIsoTime;
+  await picker.getByLabel(mode).fill(format(epochMs));
+  await picker.getByRole('button').first().click();
+}
+
+/** Reads the picture's element, which no control can show as exactly. */
+export function getVideoState(page: Page) {
+  return page
+    .locator('video')
+    .evaluate(({ currentTime, playbackRate }: HTMLVideoElement) => ({ currentTime, playbackRate }));
+}
