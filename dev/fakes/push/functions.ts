@@ -1,9 +1,12 @@
-import {
-  unconfiguredPushSender,
-  type PushSender,
-} from '../../../functions/src/notifications/pushSender';
+import type { PushSender } from '../../../functions/src/notifications/pushSender';
+import { postJson } from '../postJson';
 import type { FakeFunctionsContext } from '../types';
 
-export function createFakePushSender(_context: FakeFunctionsContext): PushSender {
-  return unconfiguredPushSender;
+export function createFakePushSender({ baseUrl }: FakeFunctionsContext): PushSender {
+  return {
+    async sendMessages(messages) {
+      await postJson(`${baseUrl}/messages`, messages);
+      return { invalidTokens: [] };
+    },
+  };
 }

@@ -1,6 +1,23 @@
+import { z } from 'zod';
+import { ROLES } from '../accounts/types';
 import type { CallableContracts } from '../callableContract';
+import { documentIdSchema } from '../validation';
+import { announcementSchema } from './announcements';
 
-export const notificationCallables = {} as const satisfies CallableContracts;
+const MAX_PUSH_TOKEN_LENGTH = 4096;
+
+const pushTokenSchema = z.object({ token: z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH) });
+
+export const notificationCallables = {
+  markAllNotificationsRead: { access: ROLES, requestSchema: z.object({}) },
+  registerPushToken: { access: ROLES, requestSchema: pushTokenSchema },
+  unregisterPushToken: { access: ROLES, requestSchema: pushTokenSchema },
+  saveAnnouncement: { access: ['teacher', 'admin'], requestSchema: announcementSchema },
+  deleteAnnouncement: {
+    access: ['teacher', 'admin'],
+    requestSchema: z.object({ announcementId: documentIdSchema }),
+  },
+} as const satisfies CallableContracts;
 
 export type NotificationResponses = Record<never, never>;
 

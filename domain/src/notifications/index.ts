@@ -1,2 +1,5 @@
+export * from './announcements';
 export * from './contract';
+export * from './excerpt';
+export * from './preferences';
 export * from './types';

@@ -31,7 +31,7 @@ export const NOTIFICATION_CATEGORY_BY_KIND = {
   announcement_posted: 'announcements',
   course_added: 'announcements',
   batch_enrolled: 'announcements',
-  // refId: the chat thread, or the student
+  // refId: the chat thread, or the parent
   message_received: 'messages',
   parent_linked: 'messages',
   // refId: the invoice
@@ -49,24 +49,45 @@ export interface NotificationContent {
   title: string;
   /** An excerpt of user-written text. */
   body?: string;
-  /** When the class starts, the test opens, or the assignment or invoice is due. */
+  /** When the class starts, the test opens, the assignment or invoice is due, or the message was sent. */
   eventAt?: number;
   /** The number of classes in a series. */
   count?: number;
   amountPaise?: number;
+  /** The student whom the item concerns. Deleting that student deletes the item. */
+  studentId?: string;
+  /** The user whose name or text the item quotes. Deleting that user deletes the item. */
+  authorId?: string;
 }
 
+/** In the `…_and_parents` audiences, a parent receives one item for each ward. */
 export type NotificationAudience =
   | { type: 'users'; userIds: string[] }
+  | { type: 'students_and_parents'; studentIds: string[] }
   | { type: 'batch_students'; batchIds: string[] }
   | { type: 'batch_students_and_parents'; batchIds: string[] }
+  /** The students, their parents and the teachers, with one item each. */
+  | { type: 'batch_members'; batchIds: string[]; excludedUserId: string }
   | { type: 'course_students'; courseId: string }
   | { type: 'all_students' };
 
-/** `notificationEvents/{id}`: one request to the fan-out. */
+/** `notificationEvents/{id}`: one request to the fan-out, which deletes it after delivery. */
 export interface NotificationEvent {
   /** Derived from the cause, so that a repeated event adds no duplicate. */
   id: string;
   audience: NotificationAudience;
-  content: NotificationContent;
+  content: NotificationContent & {
+    /** Gives each item the refId `{refId}_{studentId}`, for an event with a document per student. */
+    isRefPerStudent?: boolean;
+  };
+}
+
+/** `notifications/{id}`: an item of one user's feed. It is also the payload of a push message. */
+export interface FeedItem extends NotificationContent {
+  id: string;
+  userId: string;
+  /** In a parent's feed, the name of the ward with `studentId`. */
+  wardName?: string;
+  read: boolean;
+  createdAt: number;
 }

@@ -17,6 +17,5 @@ export function enqueueNotification(
     audience,
     content,
     createdAt: getCurrentTime(),
-    isDelivered: false,
   });
 }

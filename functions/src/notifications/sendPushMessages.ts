@@ -1,0 +1,33 @@
+import { groupByKey, isPushAllowed } from '@lamplight/domain';
+import { writeInBatches } from '../common/writeInBatches';
+import type { Dependencies } from '../dependencies';
+import type { Delivery } from './deliverEvent';
+import { getTokenReference, listPushTokens } from './pushTokens';
+
+/** Sends each item to its user's devices, unless the user has muted its category. */
+export async function sendPushMessages(
+  { firestore, pushSender }: Dependencies,
+  deliveries: Delivery[],
+): Promise<void> {
+  const allowedDeliveries = deliveries.filter(({ user, item }) => isPushAllowed(user, item.kind));
+  const userIds = new Set(allowedDeliveries.map(({ user }) => user.id));
+  const tokensByUserId = groupByKey(
+    await listPushTokens(firestore, [...userIds]),
+    pushToken => pushToken.userId,
+  );
+  const messages = allowedDeliveries.flatMap(({ user, item }) =>
+    (tokensByUserId.get(user.id) ?? []).map(({ token }) => ({
+      token,
+      item,
+      language: user.language,
+    })),
+  );
+  if (messages.length === 0) {
+    return;
+  }
+
+  const { invalidTokens } = await pushSender.sendMessages(messages);
+  await writeInBatches(firestore, invalidTokens, (writeBatch, token) =>
+    writeBatch.delete(getTokenReference(firestore, token)),
+  );
+}
