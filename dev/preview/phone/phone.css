@@ -48,3 +48,8 @@ body > div[style*='safe-area-inset'] {
   height: 4px;
   background: #888;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ interface SheetProps {
   accessory?: ReactNode;
   /** A row of actions under the scrolling content. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function Sheet({
   title,
   accessory,
   footer,
+  scrollRef,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +61,11 @@ export function Sheet({
           onPress={onClose}
         />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <Row style={styles.footer}>{footer}</Row>}

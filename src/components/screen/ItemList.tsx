@@ -7,6 +7,7 @@ import type { EmptyStateProps } from '../EmptyState';
 import { Column } from '../Layout';
 import { RowSkeleton } from '../Skeleton';
 import { StateView } from '../StateView';
+import { ListCell } from './ListCell';
 import { useBottomPadding } from './screenInsets';
 
 interface ItemListProps<Item> {
@@ -42,6 +43,7 @@ export function ItemList<Item extends { id: string }>({
   return (
     <FlashList
       data={getLoadedData(state) ?? []}
+      CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       getItemType={getItemType}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
