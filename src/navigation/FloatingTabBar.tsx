@@ -35,7 +35,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
   const bottom = useTabBarOffset();
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { paddingBottom: bottom }]}>
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as TabName;
@@ -77,7 +78,23 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactN
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    alignItems: 'center',
+  },
+  // Hides scrolling content between the bar and the bottom of the window.
+  backdrop: {
+    position: 'absolute',
+    top: sizes.tabBar / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     width: '100%',
     maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
