@@ -1,5 +1,10 @@
-import { SECOND_MS, type Test } from '@lamplight/domain';
-import type { ReactNode } from 'react';
+import {
+  getTestAvailability,
+  SECOND_MS,
+  type Test,
+  type TestAvailability,
+} from '@lamplight/domain';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
@@ -25,43 +30,33 @@ import { TestDetails } from './TestDetails';
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
-type Phase = 'upcoming' | 'open' | 'ranking';
-
-function getPhase({ status, opensAt, closesAt }: Test, serverTime: number): Phase {
-  if (status !== 'published' || serverTime >= closesAt) {
-    return 'ranking';
-  }
-  return serverTime < opensAt ? 'upcoming' : 'open';
+interface StatusProps {
+  test: Test;
+  availability: TestAvailability;
 }
 
-function StatusCard({
-  test,
-  phase,
-  children,
-}: {
-  test: Test;
-  phase: Phase;
-  children?: ReactNode;
-}): ReactNode {
+function StatusCard({ test, availability, children }: PropsWithChildren<StatusProps>): ReactNode {
   const { t } = useTranslation();
   const { formatInlineDateTime } = useFormatters();
-  const time = formatInlineDateTime(phase === 'upcoming' ? test.opensAt : test.closesAt);
+  const time = formatInlineDateTime(availability === 'upcoming' ? test.opensAt : test.closesAt);
   return (
     <Card variant="feature">
       <Row>
         <Badge
-          label={t(`reports.live.${phase}.badge`)}
+          label={t(`reports.live.${availability}.badge`)}
           tone={
-            phase === 'open' ? 'primary' : { foreground: 'onFeature', background: 'featureFill' }
+            availability === 'open'
+              ? 'primary'
+              : { foreground: 'onFeature', background: 'featureFill' }
           }
         />
       </Row>
       <Column gap="xs">
         <Text variant="heading" color="onFeature">
-          {t(`reports.live.${phase}.title`, { time })}
+          {t(`reports.live.${availability}.title`, { time })}
         </Text>
         <Text variant="bodySmall" color="onFeatureSecondary">
-          {t(`reports.live.${phase}.message`)}
+          {t(`reports.live.${availability}.message`)}
         </Text>
       </Column>
       {children}
@@ -69,7 +64,7 @@ function StatusCard({
   );
 }
 
-function ParticipationCard({ test, phase }: { test: Test; phase: Phase }): ReactNode {
+function ParticipationCard({ test, availability }: StatusProps): ReactNode {
   const { t } = useTranslation();
   const { testReports } = useServices();
   const state = combineLoadStates({
@@ -83,7 +78,7 @@ function ParticipationCard({ test, phase }: { test: Test; phase: Phase }): React
         // A student who has left the batch keeps their attempt.
         const studentCount = Math.max(batches[0]?.studentCount ?? 0, startedCount);
         return (
-          <StatusCard test={test} phase={phase}>
+          <StatusCard test={test} availability={availability}>
             <Divider color="featureFill" />
             <StatRow
               isOnFeature
@@ -110,13 +105,13 @@ function ParticipationCard({ test, phase }: { test: Test; phase: Phase }): React
 
 /** The overview until the first ranking. */
 export function LiveOverview({ test }: { test: Test }): ReactNode {
-  const phase = getPhase(test, useServerTime(CLOCK_INTERVAL_MS));
+  const availability = getTestAvailability(test, useServerTime(CLOCK_INTERVAL_MS));
   return (
     <ScrollContent>
-      {phase === 'upcoming' ? (
-        <StatusCard test={test} phase={phase} />
+      {availability === 'upcoming' ? (
+        <StatusCard test={test} availability={availability} />
       ) : (
-        <ParticipationCard test={test} phase={phase} />
+        <ParticipationCard test={test} availability={availability} />
       )}
       <TestDetails test={test} />
     </ScrollContent>

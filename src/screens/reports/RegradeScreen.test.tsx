@@ -1,0 +1,109 @@
+import { AppError } from '@lamplight/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderWithServices } from '../../../tests/support/renderWithServices';
+import { createReportServices } from '../../../tests/support/reportFixtures';
+import { RegradeScreen } from './RegradeScreen';
+
+const TARGET = { testId: 'mock', questionId: 'q2' };
+const PREVIEW = {
+  attemptCount: 10,
+  increasedScoreCount: 8,
+  decreasedScoreCount: 1,
+  changedRankCount: 4,
+  previousAverageScore: 2.5,
+  averageScore: 6,
+};
+
+// A regrade that never settles keeps the screen open: the test navigator has no screen to return to.
+async function renderRegrade(regradeQuestion = () => new Promise(() => undefined)) {
+  const callFunction = jest.fn(async name =>
+    name === 'previewRegrade' ? PREVIEW : regradeQuestion(),
+  );
+  await renderWithServices(<RegradeScreen route={{ params: TARGET }} />, {
+    profile: { role: 'teacher' },
+    services: { ...createReportServices(), callFunction },
+  });
+  await screen.findByText('Text of q2');
+  return callFunction;
+}
+
+const getOption = letter => screen.getByRole('checkbox', { name: new RegExp(`^${letter}\\.`) });
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+function expectRegrade(callFunction, key) {
+  return waitFor(() =>
+    expect(callFunction).toHaveBeenCalledWith('regradeQuestion', {
+      ...TARGET,
+      correctIndexes: [0],
+      isBonus: false,
+      explanation: 'Because.',
+      ...key,
+    }),
+  );
+}
+
+it('disables the preview until something changes', async () => {
+  await renderRegrade();
+
+  expect(screen.getByRole('button', { name: 'Preview changes' })).toBeDisabled();
+});
+
+it('shows the preview without regrading', async () => {
+  const callFunction = await renderRegrade();
+  fireEvent.press(getOption('C'));
+
+  await pressButton('Preview changes');
+
+  expect(await screen.findByLabelText('Scores go up: 8')).toBeOnTheScreen();
+  expect(callFunction.mock.calls.map(([name]) => name)).toEqual(['previewRegrade']);
+});
+
+it('regrades with several accepted options after confirmation', async () => {
+  const callFunction = await renderRegrade();
+  fireEvent.press(getOption('C'));
+  await pressButton('Preview changes');
+
+  await pressButton('Regrade');
+
+  await expectRegrade(callFunction, { correctIndexes: [0, 2] });
+});
+
+it('makes a bonus after every option was cleared', async () => {
+  const callFunction = await renderRegrade();
+  fireEvent.press(getOption('A'));
+  fireEvent(screen.getByLabelText('Make it a bonus'), 'valueChange', true);
+  await pressButton('Preview changes');
+
+  await pressButton('Regrade');
+
+  await expectRegrade(callFunction, { isBonus: true });
+});
+
+it('requires an accepted option', async () => {
+  await renderRegrade();
+  fireEvent.press(getOption('A'));
+
+  await pressButton('Preview changes');
+
+  expect(await screen.findByText(/^Tick at least one option/)).toBeOnTheScreen();
+});
+
+it('saves a new explanation without a preview', async () => {
+  const callFunction = await renderRegrade();
+  fireEvent.changeText(screen.getByLabelText('Explanation'), 'A clearer reason.');
+
+  await pressButton('Save explanation');
+
+  await expectRegrade(callFunction, { explanation: 'A clearer reason.' });
+});
+
+it('reports a failed regrade and keeps the preview', async () => {
+  await renderRegrade(() => Promise.reject(new AppError('timeout', 'no response')));
+  fireEvent.press(getOption('C'));
+  await pressButton('Preview changes');
+
+  await pressButton('Regrade');
+
+  expect(await screen.findByText(/^This is taking too long/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Key: from A to A, C')).toBeOnTheScreen();
+});
