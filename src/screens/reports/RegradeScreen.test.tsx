@@ -1,5 +1,5 @@
 import { AppError } from '@lamplight/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
 import { createReportServices } from '../../../tests/support/reportFixtures';
 import { RegradeScreen } from './RegradeScreen';
@@ -14,25 +14,24 @@ const PREVIEW = {
   averageScore: 6,
 };
 
-// A regrade that never settles keeps the screen open: the test navigator has no screen to return to.
-async function renderRegrade(regradeQuestion = () => new Promise(() => undefined)) {
-  const callFunction = jest.fn(async name =>
-    name === 'previewRegrade' ? PREVIEW : regradeQuestion(),
-  );
-  await renderWithServices(<RegradeScreen route={{ params: TARGET }} />, {
+async function renderRegrade(regradeQuestion = jest.fn(async () => undefined)) {
+  const handlers = { previewRegrade: async () => PREVIEW, regradeQuestion };
+  const callFunction = (name, input) => handlers[name]?.(input) ?? new Promise(() => undefined);
+  const navigation = { goBack: jest.fn() };
+  await renderWithServices(<RegradeScreen route={{ params: TARGET }} navigation={navigation} />, {
     profile: { role: 'teacher' },
     services: { ...createReportServices(), callFunction },
   });
   await screen.findByText('Text of q2');
-  return callFunction;
+  return { regradeQuestion, navigation };
 }
 
 const getOption = letter => screen.getByRole('checkbox', { name: new RegExp(`^${letter}\\.`) });
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
-function expectRegrade(callFunction, key) {
+function expectRegrade(regradeQuestion, key) {
   return waitFor(() =>
-    expect(callFunction).toHaveBeenCalledWith('regradeQuestion', {
+    expect(regradeQuestion).toHaveBeenCalledWith({
       ...TARGET,
       correctIndexes: [0],
       isBonus: false,
@@ -49,34 +48,34 @@ it('disables the preview until something changes', async () => {
 });
 
 it('shows the preview without regrading', async () => {
-  const callFunction = await renderRegrade();
+  const { regradeQuestion } = await renderRegrade();
   fireEvent.press(getOption('C'));
 
   await pressButton('Preview changes');
 
   expect(await screen.findByLabelText('Scores go up: 8')).toBeOnTheScreen();
-  expect(callFunction.mock.calls.map(([name]) => name)).toEqual(['previewRegrade']);
+  expect(regradeQuestion).not.toHaveBeenCalled();
 });
 
 it('regrades with several accepted options after confirmation', async () => {
-  const callFunction = await renderRegrade();
+  const { regradeQuestion } = await renderRegrade();
   fireEvent.press(getOption('C'));
   await pressButton('Preview changes');
 
   await pressButton('Regrade');
 
-  await expectRegrade(callFunction, { correctIndexes: [0, 2] });
+  await expectRegrade(regradeQuestion, { correctIndexes: [0, 2] });
 });
 
 it('makes a bonus after every option was cleared', async () => {
-  const callFunction = await renderRegrade();
+  const { regradeQuestion } = await renderRegrade();
   fireEvent.press(getOption('A'));
   fireEvent(screen.getByLabelText('Make it a bonus'), 'valueChange', true);
   await pressButton('Preview changes');
 
   await pressButton('Regrade');
 
-  await expectRegrade(callFunction, { isBonus: true });
+  await expectRegrade(regradeQuestion, { isBonus: true });
 });
 
 it('requires an accepted option', async () => {
@@ -89,12 +88,12 @@ it('requires an accepted option', async () => {
 });
 
 it('saves a new explanation without a preview', async () => {
-  const callFunction = await renderRegrade();
+  const { regradeQuestion } = await renderRegrade();
   fireEvent.changeText(screen.getByLabelText('Explanation'), 'A clearer reason.');
 
   await pressButton('Save explanation');
 
-  await expectRegrade(callFunction, { explanation: 'A clearer reason.' });
+  await expectRegrade(regradeQuestion, { explanation: 'A clearer reason.' });
 });
 
 it('reports a failed regrade and keeps the preview', async () => {
@@ -106,4 +105,13 @@ it('reports a failed regrade and keeps the preview', async () => {
 
   expect(await screen.findByText(/^This is taking too long/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Key: from A to A, C')).toBeOnTheScreen();
+});
+
+it('returns to the previous screen after saving', async () => {
+  const { navigation } = await renderRegrade();
+  fireEvent.changeText(screen.getByLabelText('Explanation'), 'A clearer reason.');
+
+  await pressButton('Save explanation');
+
+  await waitFor(() => expect(navigation.goBack).toHaveBeenCalled());
 });

@@ -38,9 +38,13 @@ function RegradeFrame(props: {
   );
 }
 
-function RegradeEditor({ test, question }: QuestionInTest): ReactNode {
+function RegradeEditor({
+  test,
+  question,
+  onSaved,
+}: QuestionInTest & { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useRegradeForm(test.id, question);
+  const form = useRegradeForm(test.id, question, onSaved);
   const { proposal, saveKey, optionErrorCode } = form;
   const isExplanationOnly = form.hasChanges && !form.affectsScores;
 
@@ -114,7 +118,7 @@ function RegradeEditor({ test, question }: QuestionInTest): ReactNode {
   );
 }
 
-export function RegradeScreen({ route }: ScreenProps<'Regrade'>): ReactNode {
+export function RegradeScreen({ route, navigation }: ScreenProps<'Regrade'>): ReactNode {
   const state = useQuestionReport(route.params.testId, route.params.questionId);
   return (
     <StateView
@@ -122,7 +126,7 @@ export function RegradeScreen({ route }: ScreenProps<'Regrade'>): ReactNode {
       skeleton={<CardSkeleton count={3} />}
       wrapPlaceholder={placeholder => <RegradeFrame>{placeholder}</RegradeFrame>}
     >
-      {data => <RegradeEditor {...data} />}
+      {data => <RegradeEditor {...data} onSaved={navigation.goBack} />}
     </StateView>
   );
 }

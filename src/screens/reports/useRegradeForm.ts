@@ -5,7 +5,6 @@ import {
   type QuestionReport,
   type RegradePreview,
 } from '@lamplight/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,9 +39,12 @@ export interface RegradeForm {
   saveKey: Action<QuestionKey>;
 }
 
-export function useRegradeForm(testId: string, question: QuestionReport): RegradeForm {
+export function useRegradeForm(
+  testId: string,
+  question: QuestionReport,
+  onSaved: () => void,
+): RegradeForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { callFunction } = useServices();
   const [proposal, setProposal] = useState<ProposedRegrade | null>(null);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
@@ -71,7 +73,7 @@ export function useRegradeForm(testId: string, question: QuestionReport): Regrad
     await callFunction('regradeQuestion', { ...target, ...key });
     showToast(t(affectsScores ? 'reports.regrade.regraded' : 'reports.regrade.explanationSaved'));
     releaseGuard();
-    navigation.goBack();
+    onSaved();
   });
 
   return {
