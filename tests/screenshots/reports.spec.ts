@@ -47,7 +47,7 @@ test('ranked report', async ({ openDevice, t }) => {
   await capture(page, 'question-end');
 
   await pressButton(page, t('reports.regrade.title'));
-  await toggleOptions(page, 'A', 'B', 'C', 'D');
+  await toggleOptions(page, 'B', 'D');
   await capture(page, 'regrade');
   await page.getByRole('textbox').evaluate(field => field.scrollIntoView());
   await capture(page, 'regrade-end');

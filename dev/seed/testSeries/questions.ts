@@ -3,6 +3,12 @@ import { questionBank } from '../questionBank';
 import type { RandomSource } from '../random';
 import type { ScheduledTest } from './schedule';
 
+/** Gives the whole batch a strong and a weak subject. */
+const DIFFICULTY_OFFSET_BY_SUBJECT: Record<string, number> = {
+  Fundamentals: -0.7,
+  Pharmacology: 0.6,
+};
+
 export interface SimulatedQuestion extends KeyedQuestion {
   /** The option that a student who knows the topic chooses, even when the key differs. */
   trueIndex: number;
@@ -33,7 +39,8 @@ export function drawQuestions(
       distractorIndex:
         (correctIndex + random.getInteger(1, question.options.length - 1)) %
         question.options.length,
-      difficulty: random.getFraction() * 2.4 - 1.2,
+      difficulty:
+        random.getFraction() * 2.4 - 1.2 + (DIFFICULTY_OFFSET_BY_SUBJECT[question.subject] ?? 0),
     }));
 }
 

@@ -33,7 +33,7 @@ const TEST_LOGIN_TRAITS: Record<string, Partial<SimulatedStudent>> = {
   [TEST_LOGINS.asha.id]: {
     initialAbility: -0.6,
     weeklyAbilityChange: 0.27,
-    subjectOffsets: { Fundamentals: 0.8, Pharmacology: -1.3 },
+    subjectOffsets: { Fundamentals: 0.4, Pharmacology: -0.8 },
     absentWeeks: [2],
   },
   [TEST_LOGINS.zoya.id]: { initialAbility: 1.4, weeklyAbilityChange: 0.04, absentWeeks: [] },

@@ -6,17 +6,11 @@ import { formatPercentage } from './format';
 interface LabelledBarProps {
   label: string;
   percentage: number;
-  /** Defaults to the percentage. */
-  value?: string;
   color: ColorName;
 }
 
-export function LabelledBar({
-  label,
-  percentage,
-  value = formatPercentage(percentage),
-  color,
-}: LabelledBarProps): ReactNode {
+export function LabelledBar({ label, percentage, color }: LabelledBarProps): ReactNode {
+  const value = formatPercentage(percentage);
   return (
     <Column gap="xs">
       <Row aria-hidden>

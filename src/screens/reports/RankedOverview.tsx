@@ -51,17 +51,19 @@ function SubjectAverages({ averages }: { averages: SubjectAverage[] }): ReactNod
     return null;
   }
   const weakestFirst = averages
-    .map(average => ({ ...average, percentage: (average.averageScore / average.totalMarks) * 100 }))
+    .map(({ subject, averageScore, totalMarks }) => ({
+      subject,
+      percentage: (averageScore / totalMarks) * 100,
+    }))
     .sort((left, right) => left.percentage - right.percentage);
   return (
     <>
       <SectionHeader title={t('reports.overview.bySubject')} />
       <Card>
-        {weakestFirst.map(({ subject, averageScore, totalMarks, percentage }) => (
+        {weakestFirst.map(({ subject, percentage }) => (
           <LabelledBar
             key={subject}
             label={subject ?? t('reports.overview.otherSubject')}
-            value={`${formatScore(averageScore)}/${formatScore(totalMarks)}`}
             percentage={percentage}
             color={getPercentageColor(percentage)}
           />

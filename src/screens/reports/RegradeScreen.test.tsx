@@ -70,7 +70,7 @@ it('regrades with several accepted options after confirmation', async () => {
 it('makes a bonus after every option was cleared', async () => {
   const { regradeQuestion } = await renderRegrade();
   fireEvent.press(getOption('A'));
-  fireEvent(screen.getByLabelText('Make it a bonus'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch', { name: 'Make it a bonus' }));
   await pressButton('Preview changes');
 
   await pressButton('Regrade');

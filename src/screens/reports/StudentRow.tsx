@@ -32,7 +32,7 @@ export function StudentRow({ test, result }: { test: Test; result: StudentResult
 
   const timeText =
     status === 'auto_submitted'
-      ? t('reports.statuses.auto_submitted')
+      ? t('reports.students.timeUp')
       : formatDuration(submittedAt - startedAt);
   const subtitle = `${t('reports.students.counts', { correctCount, wrongCount })} · ${timeText}`;
   return (

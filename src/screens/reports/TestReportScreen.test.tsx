@@ -22,12 +22,13 @@ const RESULTS = [
   { studentId: 'ravi', studentName: 'Ravi Patel', attempt: null },
 ];
 
-function renderReport(services) {
+function renderReport(services, listTestResults = async () => ({ results: RESULTS })) {
   return renderWithServices(<TestReportScreen route={{ params: { testId: 'mock' } }} />, {
     profile: { role: 'teacher' },
     services: {
       ...createReportServices(),
-      callFunction: async () => ({ results: RESULTS }),
+      callFunction: async name =>
+        name === 'listTestResults' ? listTestResults() : { serverTime: Date.now() },
       ...services,
     },
   });
@@ -133,7 +134,7 @@ describe('students', () => {
   });
 
   it('offers Retry when the list fails to load', async () => {
-    await renderReport({ callFunction: () => Promise.reject(new AppError('unknown', 'failed')) });
+    await renderReport({}, () => Promise.reject(new AppError('unknown', 'failed')));
 
     await selectPill('Students');
 

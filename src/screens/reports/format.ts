@@ -1,7 +1,7 @@
 import { formatScore } from '@lamplight/domain';
 import type { ColorName } from '../../theme';
 
-export const MISSING_VALUE = '—';
+const MISSING_VALUE = '—';
 
 const LOW_PERCENTAGE = 40;
 
@@ -10,7 +10,7 @@ export function formatOptionalScore(score: number | null): string {
 }
 
 export function formatPercentage(percentage: number): string {
-  return `${Math.round(percentage)}%`;
+  return `${formatScore(Math.round(percentage))}%`;
 }
 
 export function getPercentageColor(percentage: number): ColorName {
