@@ -5,7 +5,9 @@ import type { ScheduledTest } from './schedule';
 
 /** Gives the whole batch a strong and a weak subject. */
 const DIFFICULTY_OFFSET_BY_SUBJECT: Record<string, number> = {
-  Fundamentals: -0.7,
+  Fundamentals: -0.8,
+  Midwifery: -0.3,
+  Paediatrics: 0.25,
   Pharmacology: 0.6,
 };
 
