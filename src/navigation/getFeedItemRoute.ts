@@ -6,7 +6,7 @@ export type MainRoute = {
 }[keyof MainRoutes];
 
 /** Returns the screen that `item` opens, or null when its text says everything. */
-export function getFeedItemRoute({ kind, refId, studentId }: FeedItem): MainRoute | null {
+export function getFeedItemRoute({ kind, refId, title, studentId }: FeedItem): MainRoute | null {
   switch (kind) {
     case 'class_scheduled':
     case 'class_changed':
@@ -32,7 +32,7 @@ export function getFeedItemRoute({ kind, refId, studentId }: FeedItem): MainRout
     case 'announcement_posted':
       return { name: 'Announcement', params: { announcementId: refId } };
     case 'message_received':
-      return { name: 'ChatThread', params: { threadId: refId } };
+      return { name: 'ChatThread', params: { threadId: refId, partnerName: title } };
     case 'invoice_issued':
     case 'payment_succeeded':
     case 'payment_failed':

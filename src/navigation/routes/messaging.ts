@@ -1,4 +1,11 @@
 import type { Announcement } from '@lamplight/domain';
+import {
+  EditAnnouncementScreen,
+  NewAnnouncementScreen,
+} from '../../screens/announcements/AnnouncementEditorScreens';
+import { AnnouncementScreen } from '../../screens/announcements/AnnouncementScreen';
+import { AnnouncementsScreen } from '../../screens/announcements/AnnouncementsScreen';
+import { ChatThreadScreen } from '../../screens/chat/ChatThreadScreen';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { ScreenMap } from '../types';
@@ -10,11 +17,16 @@ export type MessagingRoutes = {
   Announcement: { announcementId: string };
   NewAnnouncement: undefined;
   EditAnnouncement: { announcement: Announcement };
-  /** `partnerName` titles a thread that has no message yet. */
-  ChatThread: { threadId: string; partnerName?: string };
+  /** `partnerName` is the title until the thread has loaded, or has its first message. */
+  ChatThread: { threadId: string; partnerName: string };
 };
 
-export const messagingScreens: Partial<ScreenMap<MessagingRoutes>> = {
+export const messagingScreens: ScreenMap<MessagingRoutes> = {
   Notifications: NotificationsScreen,
   NotificationSettings: NotificationSettingsScreen,
+  Announcements: AnnouncementsScreen,
+  Announcement: AnnouncementScreen,
+  NewAnnouncement: NewAnnouncementScreen,
+  EditAnnouncement: EditAnnouncementScreen,
+  ChatThread: ChatThreadScreen,
 };

@@ -1,0 +1,45 @@
+import { MAX_ANNOUNCEMENT_BATCH_COUNT } from '@lamplight/domain';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader, ScrollContent, StateView } from '../../components';
+import { useServices } from '../../hooks/useAppScope';
+import { useSubscription } from '../../hooks/useSubscription';
+import { useProfile } from '../../hooks/useUserScope';
+import type { ScreenProps } from '../../navigation/types';
+import { AnnouncementForm } from './AnnouncementForm';
+
+export function NewAnnouncementScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { batches } = useServices();
+  const { role, batchIds } = useProfile();
+  const isAdmin = role === 'admin';
+  // The key omits batchIds: a reload would unmount the form and lose its text.
+  const state = useSubscription([role], () =>
+    isAdmin
+      ? batches.subscribeToAllBatches(MAX_ANNOUNCEMENT_BATCH_COUNT)
+      : batches.subscribeToBatches(batchIds),
+  );
+
+  return (
+    <StateView
+      state={state}
+      empty={{
+        icon: GraduationCap,
+        title: t('announcements.form.noBatches.title'),
+        message: t(`announcements.form.noBatches.${isAdmin ? 'admin' : 'teacher'}`),
+      }}
+      wrapPlaceholder={placeholder => (
+        <Screen header={<ScreenHeader title={t('announcements.new')} />}>
+          <ScrollContent>{placeholder}</ScrollContent>
+        </Screen>
+      )}
+    >
+      {choices => <AnnouncementForm batches={choices} />}
+    </StateView>
+  );
+}
+
+export function EditAnnouncementScreen({ route }: ScreenProps<'EditAnnouncement'>): ReactNode {
+  return <AnnouncementForm announcement={route.params.announcement} />;
+}

@@ -1,0 +1,25 @@
+import type { Announcement, AnnouncementCategory, UserProfile } from '@lamplight/domain';
+import { useServices } from '../../hooks/useAppScope';
+import { usePagedSubscription, type PagedState } from '../../hooks/useSubscription';
+import { useProfile } from '../../hooks/useUserScope';
+
+function getReadableBatchIds({ role, batchIds, wardBatchIds }: UserProfile): string[] | null {
+  if (role === 'admin') {
+    return null;
+  }
+  return role === 'parent' ? wardBatchIds : batchIds;
+}
+
+/** The announcements that the user may read, newest first. */
+export function useAnnouncements(
+  category: AnnouncementCategory | null,
+  pageSize?: number,
+): PagedState<Announcement> {
+  const { announcements } = useServices();
+  const filter = { batchIds: getReadableBatchIds(useProfile()), category };
+  return usePagedSubscription(
+    [filter],
+    maxCount => announcements.subscribeToAnnouncements(filter, maxCount),
+    pageSize,
+  );
+}

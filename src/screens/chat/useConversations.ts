@@ -1,0 +1,69 @@
+import {
+  getPartnerRole,
+  getThreadId,
+  THREAD_FIELDS,
+  type Batch,
+  type ChatRole,
+  type ChatThread,
+} from '@lamplight/domain';
+import { combineLoadStates, mapLoadState } from '../../hooks/loadState';
+import { useServices } from '../../hooks/useAppScope';
+import { useBatches } from '../../hooks/useBatches';
+import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import type { PagedState } from '../../hooks/useSubscription';
+import { useProfile } from '../../hooks/useUserScope';
+import { useCachedPages } from './useCachedPages';
+import { useChatRole } from './useChatRole';
+
+const THREAD_PAGE_SIZE = 30;
+
+/** A thread, or a teacher to whom the parent has not written yet. */
+export interface Conversation {
+  /** The thread's ID. */
+  id: string;
+  partnerName: string;
+  thread: ChatThread | null;
+  /** The ward batches that the partner teaches. Empty in a teacher's list. */
+  batches: Batch[];
+}
+
+function buildConversations(
+  userId: string,
+  role: ChatRole,
+  threads: ChatThread[],
+  wardBatches: Batch[],
+): Conversation[] {
+  const conversations = new Map<string, Conversation>();
+  for (const thread of threads) {
+    const partnerName = thread[THREAD_FIELDS[getPartnerRole(role)].name];
+    conversations.set(thread.id, { id: thread.id, partnerName, thread, batches: [] });
+  }
+  for (const batch of wardBatches) {
+    for (const [teacherId, partnerName] of Object.entries(batch.teacherNames)) {
+      const id = getThreadId({ parentId: userId, teacherId });
+      const conversation = conversations.get(id) ?? { id, partnerName, thread: null, batches: [] };
+      conversations.set(id, { ...conversation, batches: [...conversation.batches, batch] });
+    }
+  }
+  return [...conversations.values()];
+}
+
+/** The threads by latest activity, followed by the other teachers of a parent's wards. */
+export function useConversations(): PagedState<Conversation> {
+  const { chat } = useServices();
+  const { id: userId, wardBatchIds } = useProfile();
+  const role = useChatRole();
+  const { state: threads, ...paging } = useCachedPages(
+    'chatThreads',
+    maxCount => chat.subscribeToThreads(userId, role, maxCount),
+    THREAD_PAGE_SIZE,
+  );
+  const batches = useOfflineCopy('wardBatches', useBatches(wardBatchIds));
+
+  return {
+    ...paging,
+    state: mapLoadState(combineLoadStates({ threads, batches }), data =>
+      buildConversations(userId, role, data.threads, data.batches),
+    ),
+  };
+}
