@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { Icon, type IconType } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -65,7 +64,7 @@ export function PillGroup<Value extends string | number>({
 }: PillGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const pills = (
-    <Row gap="none" wrap={layout === 'wrap'} style={styles.pills}>
+    <View style={[styles.pills, layout === 'wrap' && styles.wrapped]}>
       {options.map(option => (
         <Pill
           key={option.value}
@@ -75,7 +74,7 @@ export function PillGroup<Value extends string | number>({
         />
       ))}
       {children}
-    </Row>
+    </View>
   );
 
   if (layout === 'wrap') {
@@ -110,7 +109,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.selected, borderColor: colors.selected },
-  pills: { columnGap: spacing.sm },
+  pills: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
 }));

@@ -27,7 +27,15 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         onPress={navigation.goBack}
       />
       <Column gap="none" fill>
-        <Text variant="heading" align="center" role="heading" numberOfLines={1}>
+        <Text
+          variant="heading"
+          align="center"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          ellipsizeMode="middle"
+        >
           {title}
         </Text>
         {subtitle ? (
