@@ -1,4 +1,5 @@
 import { calculatePenaltyMarks, isKeyReleased, type Attempt, type Test } from '@lamplight/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,16 @@ export function AttemptResult({ attempt, test }: AttemptResultProps): ReactNode 
       <ScoreCard attempt={attempt} counts={counts} closesAt={(test ?? attempt).closesAt} />
       <ResultNotices attempt={attempt} />
       <OutcomeCard {...counts} penaltyMarks={calculatePenaltyMarks({ ...attempt, ...counts })} />
-      <SubjectScores subjectScores={attempt.subjectScores ?? []} />
+      {attempt.subjectScores ? (
+        <SubjectScores subjectScores={attempt.subjectScores} />
+      ) : (
+        <ListRow
+          icon={Lock}
+          tone="info"
+          title={t('tests.result.keyPendingTitle')}
+          subtitle={t('tests.result.keyPendingMessage')}
+        />
+      )}
       {canPractice && practiceCount > 0 && (
         <ListRow
           icon={Repeat}

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Sheet } from '../../../components';
 import {
   PALETTE_APPEARANCES,
   PaletteGrid,
@@ -19,17 +21,31 @@ const APPEARANCES: Record<ReviewState, PaletteAppearance> = {
 interface ReviewPaletteProps {
   items: ReviewItem[];
   currentIndex: number;
+  isVisible: boolean;
+  onClose: () => void;
   onSelect: (questionIndex: number) => void;
 }
 
-export function ReviewPalette({ items, currentIndex, onSelect }: ReviewPaletteProps): ReactNode {
+export function ReviewPalette({
+  items,
+  currentIndex,
+  isVisible,
+  onClose,
+  onSelect,
+}: ReviewPaletteProps): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const stateCounts = (Object.keys(APPEARANCES) as ReviewState[])
     .map(state => ({ state, total: items.filter(item => item.state === state).length }))
     .filter(({ total }) => total > 0);
 
   return (
-    <>
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('tests.palette.title')}
+      scrollRef={scrollRef}
+    >
       <PaletteLegend
         entries={stateCounts.map(({ state, total }) => ({
           appearance: APPEARANCES[state],
@@ -46,8 +62,12 @@ export function ReviewPalette({ items, currentIndex, onSelect }: ReviewPalettePr
         }))}
         startIndex={0}
         currentIndex={currentIndex}
-        onSelect={onSelect}
+        onSelect={questionIndex => {
+          onSelect(questionIndex);
+          onClose();
+        }}
+        scrollRef={scrollRef}
       />
-    </>
+    </Sheet>
   );
 }

@@ -11,7 +11,6 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
-  Sheet,
   StateView,
 } from '../../../components';
 import { QuestionPage } from '../../../components/questions';
@@ -87,20 +86,13 @@ function ReviewPager({ review }: { review: Review }): ReactNode {
       <QuestionPage questionKey={question.id} onSwipe={cursor.moveBy}>
         <ReviewedQuestion review={review} item={cursor.item} />
       </QuestionPage>
-      <Sheet
+      <ReviewPalette
+        items={items}
+        currentIndex={questionIndex}
         isVisible={isPaletteOpen}
         onClose={() => setIsPaletteOpen(false)}
-        title={t('tests.palette.title')}
-      >
-        <ReviewPalette
-          items={items}
-          currentIndex={questionIndex}
-          onSelect={index => {
-            cursor.selectQuestion(index);
-            setIsPaletteOpen(false);
-          }}
-        />
-      </Sheet>
+        onSelect={cursor.selectQuestion}
+      />
     </Screen>
   );
 }

@@ -24,17 +24,9 @@ export interface ReviewItem {
   statistics: QuestionStatistics | null;
 }
 
-const REVIEW_FILTERS = [
-  'wrong',
-  'answered',
-  'skipped',
-  'correct',
-  'flagged',
-  'regraded',
-  'all',
-] as const;
+const NARROW_FILTERS = ['wrong', 'answered', 'skipped', 'correct', 'flagged', 'regraded'] as const;
 
-export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
+export type ReviewFilter = (typeof NARROW_FILTERS)[number] | 'all';
 
 export function createReviewItems(
   questions: readonly Question[],
@@ -73,7 +65,8 @@ export function filterReviewItems(
   );
 }
 
-/** Returns the filters that match at least one question. */
+/** Returns the filters that match at least one question. The first is the default. */
 export function listReviewFilters(items: readonly ReviewItem[]): ReviewFilter[] {
-  return REVIEW_FILTERS.filter(filter => filterReviewItems(items, filter).length > 0);
+  const filters = NARROW_FILTERS.filter(filter => filterReviewItems(items, filter).length > 0);
+  return filters.includes('wrong') ? [...filters, 'all'] : ['all', ...filters];
 }

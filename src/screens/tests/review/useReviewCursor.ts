@@ -20,8 +20,8 @@ interface ReviewCursor {
 
 /** The current filter and question. It starts on the wrong answers, when there are any. */
 export function useReviewCursor(items: ReviewItem[]): ReviewCursor {
-  const [selection, setSelection] = useState({ filter: 'wrong' as ReviewFilter, questionIndex: 0 });
   const filters = listReviewFilters(items);
+  const [selection, setSelection] = useState({ filter: filters[0]!, questionIndex: 0 });
   // A regrade, or the release of the key, can empty the selected filter.
   const filter = filters.includes(selection.filter) ? selection.filter : 'all';
   const filteredItems = filterReviewItems(items, filter);

@@ -1,10 +1,16 @@
 import { getPaletteState, PALETTE_STATES, type Question } from '@lamplight/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button, IconLabel, Sheet } from '../../../components';
 import { Countdown } from '../shared/Countdown';
-import { PALETTE_APPEARANCES, PaletteGrid, PaletteLegend } from '../shared/Palette';
+import {
+  PALETTE_APPEARANCES,
+  PaletteGrid,
+  PaletteLegend,
+  type PaletteGridProps,
+} from '../shared/Palette';
 import type { RunnerProps } from './RunnerHeader';
 
 interface SectionPaletteProps extends RunnerProps {
@@ -17,7 +23,8 @@ function SectionPalette({
   section,
   sectionQuestions,
   onSelect,
-}: SectionPaletteProps): ReactNode {
+  scrollRef,
+}: SectionPaletteProps & Pick<PaletteGridProps, 'scrollRef'>): ReactNode {
   const { t } = useTranslation();
   const states = sectionQuestions.map(({ id }) => getPaletteState(attempt.responses, id));
 
@@ -42,6 +49,7 @@ function SectionPalette({
         startIndex={section.startIndex}
         currentIndex={attempt.questionIndex}
         onSelect={onSelect}
+        scrollRef={scrollRef}
       />
       {section.endIndex < attempt.questionCount && (
         <IconLabel
@@ -66,6 +74,7 @@ export function PaletteSheet({
   ...paletteProps
 }: PaletteSheetProps): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const { attempt, section } = paletteProps;
   const sectionCount = attempt.sections.length;
 
@@ -73,6 +82,7 @@ export function PaletteSheet({
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
+      scrollRef={scrollRef}
       title={
         sectionCount > 1
           ? t('tests.section.position', { sectionNumber: section.index + 1, sectionCount })
@@ -81,7 +91,7 @@ export function PaletteSheet({
       accessory={<Countdown endsAt={section.endsAt} />}
       footer={<Button label={t('tests.submit.action')} variant="strong" fill onPress={onSubmit} />}
     >
-      <SectionPalette {...paletteProps} />
+      <SectionPalette {...paletteProps} scrollRef={scrollRef} />
     </Sheet>
   );
 }

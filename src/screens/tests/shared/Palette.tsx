@@ -1,6 +1,6 @@
 import type { PaletteState } from '@lamplight/domain';
-import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView, type ViewStyle } from 'react-native';
 import { Row, Text, Touchable } from '../../../components';
 import {
   createThemedStyles,
@@ -11,6 +11,8 @@ import {
   type ColorName,
   type Colors,
 } from '../../../theme';
+
+const LEADING_ROW_COUNT = 3;
 
 /** States differ in shape and outline as well as in colour. */
 export interface PaletteAppearance {
@@ -46,7 +48,7 @@ export function PaletteLegend({ entries }: { entries: PaletteEntry[] }): ReactNo
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Row wrap style={styles.legend}>
+    <Row gap="none" wrap style={styles.legend}>
       {entries.map(({ appearance, label }) => (
         <Row key={label} style={styles.legendEntry}>
           <View style={[styles.swatch, getShapeStyle(colors, appearance, spacing.xs)]}>
@@ -61,12 +63,14 @@ export function PaletteLegend({ entries }: { entries: PaletteEntry[] }): ReactNo
   );
 }
 
-interface PaletteGridProps {
+export interface PaletteGridProps {
   /** One for each question from `startIndex` on. `label` is read by screen readers. */
   entries: PaletteEntry[];
   startIndex: number;
   currentIndex: number;
   onSelect: (questionIndex: number) => void;
+  /** The enclosing scroll view, which the grid scrolls to the current question. */
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 export function PaletteGrid({
@@ -74,9 +78,16 @@ export function PaletteGrid({
   startIndex,
   currentIndex,
   onSelect,
+  scrollRef,
 }: PaletteGridProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+
+  function scrollToCell({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.max(layout.y - LEADING_ROW_COUNT * layout.height, 0);
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
   return (
     <View style={styles.grid}>
       {entries.map(({ appearance, label }, offset) => {
@@ -87,6 +98,7 @@ export function PaletteGrid({
             key={questionIndex}
             accessibilityLabel={label}
             onPress={() => onSelect(questionIndex)}
+            onLayout={isCurrent ? scrollToCell : undefined}
             style={[
               styles.cell,
               isCurrent && styles.currentCell,
@@ -107,7 +119,7 @@ export function PaletteGrid({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  legend: { columnGap: 0 },
+  legend: { rowGap: spacing.sm },
   legendEntry: { width: '50%', paddingRight: spacing.sm },
   swatch: { width: 18, height: 18, borderWidth: 1 },
   dot: {

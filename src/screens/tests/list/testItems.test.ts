@@ -1,0 +1,45 @@
+import type { Attempt, Test } from '@lamplight/domain';
+import { createTestItems, joinTestRecords } from './testItems';
+
+const NOW = 100;
+
+function buildTest(id: string, opensAt: number, closesAt: number) {
+  return { id, opensAt, closesAt, status: 'published' } as Test;
+}
+
+function buildAttempt(testId: string, closesAt = 0) {
+  return { testId, closesAt, deadline: 150, answers: {} } as Attempt;
+}
+
+function listItems(tests: Test[], finalized: Attempt[], inProgress: Attempt[] = []) {
+  const items = createTestItems(joinTestRecords(tests, finalized), inProgress, NOW);
+  return items.map(({ id, kind }) => `${id} ${kind}`);
+}
+
+it('orders tests by urgency, then past tests from the latest', () => {
+  const tests = [
+    buildTest('old', 0, 10),
+    buildTest('recent', 0, 50),
+    buildTest('future', 120, 130),
+    buildTest('closesLater', 0, 300),
+    buildTest('closesSoon', 0, 200),
+    buildTest('started', 0, 400),
+  ];
+  expect(listItems(tests, [buildAttempt('old')], [buildAttempt('started')])).toEqual([
+    'started inProgress',
+    'closesSoon open',
+    'closesLater open',
+    'future upcoming',
+    'recent missed',
+    'old done',
+  ]);
+});
+
+it('prefers a finalized attempt to a stale attempt in progress', () => {
+  const attempts = [buildAttempt('quiz')];
+  expect(listItems([buildTest('quiz', 0, 200)], attempts, attempts)).toEqual(['quiz done']);
+});
+
+it('keeps the result of a batch that the student has left', () => {
+  expect(listItems([], [buildAttempt('earlier')])).toEqual(['earlier done']);
+});
