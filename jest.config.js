@@ -21,6 +21,7 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: 'node',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: transformOnly(ESM_PACKAGES),
 };
 
