@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@lamplight/domain';
+import { DAY_MS, formatIndiaIsoDate, HOUR_MS, parseIndiaDateTime } from '@lamplight/domain';
 import { questionBank } from '../../dev/seed/questionBank';
 import {
   buildDraft,
@@ -264,6 +264,26 @@ test('a range of questions gets a subject and marks', async ({ author }) => {
       { subject: '', marks: 1 },
       ...Array(2).fill({ subject: 'Midwifery', marks: 4 }),
     ]);
+});
+
+test('a test is scheduled for a later time', async ({ author }) => {
+  const { page } = author;
+  await author.openStoredDraft({ closesAt: Date.now() + 3 * DAY_MS });
+  const date = formatIndiaIsoDate(Date.now() + DAY_MS);
+  await chooseRadio(page, 'Settings');
+  await page.getByRole('switch', { name: "Open as soon as it's published" }).click();
+
+  for (const [name, value] of [
+    ['Date', date],
+    ['Time', '19:00'],
+  ]) {
+    await pressButton(page, new RegExp(`^Opens, ${name}`));
+    await page.getByTestId('system-picker').getByLabel(name).fill(value);
+    await page.getByTestId('system-picker').getByRole('button').first().click();
+  }
+  await publishDraft(page);
+
+  expect((await author.getTest()).opensAt).toBe(parseIndiaDateTime(date, '19:00'));
 });
 
 test('a deleted draft leaves the server', async ({ author }) => {

@@ -10,10 +10,16 @@ import { useProblemText, type ProblemCode } from './useProblemText';
 interface QuestionSummaryProps {
   question: DraftQuestion;
   problemCode: ProblemCode | undefined;
+  /** Shows the whole text in place of two lines. */
+  isExpanded?: boolean;
 }
 
 /** A question's text, with its key or its first problem. */
-export function QuestionSummary({ question, problemCode }: QuestionSummaryProps): ReactNode {
+export function QuestionSummary({
+  question,
+  problemCode,
+  isExpanded,
+}: QuestionSummaryProps): ReactNode {
   const { t } = useTranslation();
   const getProblemText = useProblemText();
   const keyIndex = question.correctIndex ?? 0;
@@ -23,7 +29,7 @@ export function QuestionSummary({ question, problemCode }: QuestionSummaryProps)
         variant="bodySmall"
         weight="medium"
         color={question.text ? 'text' : 'textSecondary'}
-        numberOfLines={2}
+        numberOfLines={isExpanded ? undefined : 2}
       >
         {question.text || t('authoring.question.blank')}
       </Text>

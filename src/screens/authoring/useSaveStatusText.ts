@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useAppScope';
-import type { LocalDraft } from '../../store/drafts/draftStore';
+import { hasUnsentWork, type LocalDraft } from '../../store/drafts/draftStore';
 
-export function useSaveStatusText({ saveStatus, revision }: LocalDraft): string {
+export function useSaveStatusText(draft: LocalDraft): string {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (saveStatus === 'saved') {
-    return revision === 0 ? t('authoring.draft') : t('authoring.save.saved');
+  if (!hasUnsentWork(draft)) {
+    return draft.revision === 0 ? t('authoring.draft') : t('authoring.save.saved');
   }
-  return saveStatus === 'unsaved' && isOnline
+  return draft.saveStatus === 'unsaved' && isOnline
     ? t('authoring.save.saving')
     : t('authoring.save.onDevice');
 }

@@ -37,7 +37,7 @@ const KeyRow = memo(function KeyRow({ question, number, editor }: KeyRowProps): 
   const chosenOption = question.options[question.correctIndex ?? -1];
   return (
     <Card gap="none" style={styles.card}>
-      <Text variant="bodySmall" numberOfLines={1} style={styles.text}>
+      <Text variant="bodySmall" numberOfLines={2} style={styles.text}>
         <Text variant="label">{number}. </Text>
         {question.text}
       </Text>

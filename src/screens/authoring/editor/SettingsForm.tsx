@@ -29,6 +29,7 @@ import { useBatches } from '../../../hooks/useBatches';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { LocalDraft } from '../../../store/drafts/draftStore';
+import { spacing } from '../../../theme';
 import { CountField, MarksField } from '../numberFields';
 import { useDraftEditor } from '../useDrafts';
 import { useFieldErrors } from '../useProblemText';
@@ -92,7 +93,7 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
             : t('authoring.settings.presetHint')
         }
       >
-        <Row wrap style={styles.presets}>
+        <Row wrap gap="none" style={styles.presets}>
           {EXAM_PRESETS.map(preset => (
             <Pill
               key={preset.id}
@@ -160,4 +161,4 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
   );
 }
 
-const styles = StyleSheet.create({ presets: { rowGap: 0 } });
+const styles = StyleSheet.create({ presets: { columnGap: spacing.sm } });

@@ -4,20 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  IconButton,
-  ProgressBar,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  Text,
-} from '../../../components';
+import { Button, IconButton, ProgressBar, Screen, ScreenHeader, Text } from '../../../components';
 import {
   ExplanationCard,
   MarksBadges,
   OptionList,
   QuestionHeading,
+  QuestionPage,
   QuestionPrompt,
 } from '../../../components/questions';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
@@ -118,7 +111,10 @@ function TestPreview({ draft }: { draft: LocalDraft }): ReactNode {
         </>
       }
     >
-      <ScrollContent key={question.id}>
+      <QuestionPage
+        questionKey={question.id}
+        onSwipe={offset => setIndex(Math.max(index + offset, 0))}
+      >
         <QuestionHeading questionNumber={index + 1} questionCount={questions.length}>
           <MarksBadges marks={question.marks ?? 0} negativeMark={negativeMark ?? 0} />
         </QuestionHeading>
@@ -127,7 +123,7 @@ function TestPreview({ draft }: { draft: LocalDraft }): ReactNode {
           localImagePath={draft.pendingImages[question.id]?.file.path}
         />
         <PreviewOptions question={question} />
-      </ScrollContent>
+      </QuestionPage>
     </Screen>
   );
 }

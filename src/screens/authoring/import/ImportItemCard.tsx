@@ -33,7 +33,11 @@ export function ImportItemCard({
           {lineText}
         </Text>
       </Row>
-      <QuestionSummary question={item.question} problemCode={problemCode} />
+      <QuestionSummary
+        question={item.question}
+        problemCode={problemCode}
+        isExpanded={isKeyProblem(problemCode)}
+      />
     </>
   );
 

@@ -1,6 +1,6 @@
 import type { DraftQuestion } from '@lamplight/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -108,7 +108,7 @@ export function ImportReviewView({
             title={t('authoring.import.reviewTitle')}
             actions={
               <IconButton
-                icon={TextCursorInput}
+                icon={FilePen}
                 accessibilityLabel={t('authoring.import.editText')}
                 onPress={returnToText}
               />

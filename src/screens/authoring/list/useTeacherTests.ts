@@ -7,7 +7,7 @@ import { usePagedSubscription, type PagedState } from '../../../hooks/useSubscri
 import { useProfile } from '../../../hooks/useUserScope';
 import { useDraftList } from '../useDrafts';
 
-export const TEST_GROUPS = ['open', 'drafts', 'upcoming', 'results'] as const;
+export const TEST_GROUPS = ['drafts', 'open', 'upcoming', 'results'] as const;
 export type TestGroup = (typeof TEST_GROUPS)[number];
 export type TestFilter = TestGroup | 'all';
 
