@@ -1,6 +1,6 @@
 import type { DraftContent, DraftQuestion, TestDraft } from '@lamplight/domain';
-import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { getLoadedData, mapLoadState, type LoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import {
@@ -11,8 +11,19 @@ import {
 import { useUserInstance, useUserScope } from '../../hooks/useUserScope';
 import { createDraftStore, hasUnsentWork, type LocalDraft } from '../../store/drafts/draftStore';
 
+/** A covered screen does not listen, so that a keystroke renders only the screen in front. */
+function useLocalDrafts(): Record<string, LocalDraft> {
+  const { store } = useUserInstance(createDraftStore);
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (listener: () => void) => (isFocused ? store.subscribe(listener) : () => undefined),
+    [store, isFocused],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
+}
+
 export function useLocalDraft(draftId: string): LocalDraft | undefined {
-  return useStore(useUserInstance(createDraftStore).store, drafts => drafts[draftId]);
+  return useLocalDrafts()[draftId];
 }
 
 /** Loads the draft onto the device, and follows the saves of other devices. */
@@ -61,7 +72,7 @@ export function useDraftEditor(draftId: string): DraftEditor {
 export function useDraftList(pageSize?: number): PagedState<TestDraft> {
   const { testDrafts } = useServices();
   const { userId } = useUserScope();
-  const localDrafts = useStore(useUserInstance(createDraftStore).store);
+  const localDrafts = useLocalDrafts();
   const page = usePagedSubscription(
     ['testDrafts', userId],
     maxCount => testDrafts.subscribeToDrafts(userId, maxCount),

@@ -4,7 +4,7 @@ import { createMemoryStorage, createTestServices } from '../../../tests/support/
 import { createAppScope } from '../appScope';
 import { createUserScope } from '../userScope';
 import { createDraftStore } from './draftStore';
-import { createDraftSync, SAVE_INTERVAL_MS } from './draftSync';
+import { createDraftSync, SAVE_DELAY_MS } from './draftSync';
 
 const SERVER_DRAFT = { ...buildDraft('meera'), id: 'draft' };
 const QUESTION_ID = SERVER_DRAFT.content.questions[0].id;
@@ -44,7 +44,7 @@ async function startApp({ storage = createMemoryStorage(), isOnline = true } = {
 }
 
 function waitForSave() {
-  return jest.advanceTimersByTimeAsync(SAVE_INTERVAL_MS);
+  return jest.advanceTimersByTimeAsync(SAVE_DELAY_MS);
 }
 
 beforeEach(() => jest.useFakeTimers());

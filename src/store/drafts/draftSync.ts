@@ -5,8 +5,8 @@ import { runWithIdleTimeout } from '../outbox/runWithIdleTimeout';
 import type { UserScope } from '../userScope';
 import { createDraftStore, hasUnsentWork, type LocalDraft } from './draftStore';
 
-/** Edits reach the device's storage at once, and the server at most once in this interval. */
-export const SAVE_INTERVAL_MS = 2 * SECOND_MS;
+/** Edits reach the device's storage at once, and the server after a pause of this length. */
+export const SAVE_DELAY_MS = 2 * SECOND_MS;
 
 export interface DraftSync {
   start(): Unsubscribe;
@@ -67,8 +67,6 @@ export function createDraftSync(scope: UserScope): DraftSync {
   }
 
   function sendPendingWork(): void {
-    clearTimeout(timeoutId);
-    timeoutId = undefined;
     if (!scope.connectionStore.getState().isOnline) {
       return;
     }
@@ -99,8 +97,9 @@ export function createDraftSync(scope: UserScope): DraftSync {
   function handleStoreChange(): void {
     const unsentCount = Object.values(store.getState()).filter(hasUnsentWork).length;
     scope.unsentCountStore.setState({ testDrafts: unsentCount });
+    clearTimeout(timeoutId);
     if (unsentCount > 0) {
-      timeoutId ??= setTimeout(sendPendingWork, SAVE_INTERVAL_MS);
+      timeoutId = setTimeout(sendPendingWork, SAVE_DELAY_MS);
     }
   }
 

@@ -2,7 +2,7 @@ import { groupByKey } from '../../collections';
 import { MAX_QUESTION_COUNT } from '../../tests/types';
 import { LETTER_SOURCE } from './labels';
 import { KEY_LIST_HEADING, parseKeyList, type KeyListItem } from './parseKeyList';
-import { isHeading, type TextLine } from './textLines';
+import { isHeading, MAX_LINE_LENGTH, type TextLine } from './textLines';
 import type { SourceLine } from './types';
 
 export interface ListedKey extends KeyListItem {
@@ -10,7 +10,6 @@ export interface ListedKey extends KeyListItem {
   explanation: string;
 }
 
-const MAX_KEY_LINE_LENGTH = 10_000;
 /** Later lines are treated as text, so that a huge list costs no more than a valid one. */
 const MAX_LISTED_KEY_COUNT = 4 * MAX_QUESTION_COUNT;
 const STARTS_WITH_NUMBER = /^(?:q\.? ?)?[0-9०-९]/i;
@@ -22,7 +21,7 @@ const ANNOTATED_KEY = new RegExp(
 /** `isInSection` admits the forms that could otherwise be options or questions. */
 function readKeyLine(line: TextLine, isInSection: boolean): KeyListItem[] {
   const list = line.text.replace(KEY_LIST_HEADING, '');
-  if (!STARTS_WITH_NUMBER.test(list) || list.length > MAX_KEY_LINE_LENGTH) {
+  if (!STARTS_WITH_NUMBER.test(list) || list.length > MAX_LINE_LENGTH) {
     return [];
   }
   const { items, unreadFragments } = parseKeyList(list);
@@ -94,10 +93,8 @@ export function extractKeySections(lines: TextLine[]): {
       lastKey.explanation += ` ${line.text}`;
     } else {
       isInSection &&= isHeading(line);
-      questionLines.push({
-        ...line,
-        followsBlank: line.followsBlank || lastKey?.lineNumber === line.lineNumber - 1,
-      });
+      const followsKeyList = lastKey?.lineNumber === line.lineNumber - 1;
+      questionLines.push(followsKeyList ? { ...line, followsBlank: true } : line);
     }
   });
   return { questionLines, listedKeys };

@@ -11,8 +11,12 @@ export function normalizeText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAK, '\n');
 }
 
+export function countLineBreaks(text: string): number {
+  return text.length - text.replace(/\n+/g, '').length;
+}
+
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Removes the formatting that chat apps and word processors add to a pasted line. */

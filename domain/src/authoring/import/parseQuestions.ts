@@ -1,5 +1,5 @@
 import { countUtf8Bytes } from '../countUtf8Bytes';
-import { normalizeText } from './normalizeText';
+import { countLineBreaks, normalizeText } from './normalizeText';
 import { parseTableWithHeader, parseTableWithoutHeader } from './parseTable';
 import { parseText } from './parseText';
 import {
@@ -35,7 +35,7 @@ function parsePaper(source: string): ParsedPaper {
   // A decoder leaves U+FFFD for invalid bytes, and UTF-16 read as UTF-8 is full of U+0000.
   const corruptOffset = text.search(/[\0\ufffd]/);
   if (corruptOffset >= 0) {
-    return createFailure('text_not_utf8', text.slice(0, corruptOffset).split('\n').length);
+    return createFailure('text_not_utf8', countLineBreaks(text.slice(0, corruptOffset)) + 1);
   }
 
   const paper = parseTableWithHeader(text) ?? parseWithoutHeader(text);

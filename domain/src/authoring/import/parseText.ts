@@ -1,10 +1,10 @@
 import { MAX_QUESTION_COUNT } from '../../tests/types';
 import { assignListedKeys, extractKeySections } from './keySections';
-import { removeMarkup } from './normalizeText';
+import { countLineBreaks, removeMarkup } from './normalizeText';
 import { splitIntoBlocks } from './questionBlocks';
 import { readBlock } from './readBlock';
 import { splitLine } from './splitLine';
-import { classifyLine, type TextLine } from './textLines';
+import { classifyLine, MAX_LINE_LENGTH, type TextLine } from './textLines';
 import type { ImportEntry, ParsedPaper, SourceLine } from './types';
 
 /** About 60 lines for each of MAX_QUESTION_COUNT questions. */
@@ -13,13 +13,14 @@ const MAX_LINE_COUNT = 20_000;
 /** Returns the non-blank lines, and stops after MAX_LINE_COUNT + 1. */
 function readLines(text: string): TextLine[] {
   const lines: TextLine[] = [];
-  let followsBlank = false;
-  for (const [index, rawLine] of text.split('\n').entries()) {
-    const lineText = rawLine && removeMarkup(rawLine);
-    if (lineText !== '') {
-      lines.push(classifyLine(index + 1, lineText, followsBlank));
-    }
-    followsBlank = lineText === '';
+  let lineNumber = 1;
+  let offset = 0;
+  for (const { 0: rawLine, index } of text.matchAll(/\S[^\n]*/g)) {
+    const lineBreakCount = countLineBreaks(text.slice(offset, index));
+    lineNumber += lineBreakCount;
+    offset = index + rawLine.length;
+    const lineText = rawLine.length > MAX_LINE_LENGTH ? rawLine : removeMarkup(rawLine) || rawLine;
+    lines.push(classifyLine(lineNumber, lineText, lineBreakCount > 1));
     if (lines.length > MAX_LINE_COUNT) {
       break;
     }

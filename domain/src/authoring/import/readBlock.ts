@@ -10,7 +10,7 @@ import type { EntryErrorCode, ImportEntry } from './types';
 const MARKS_SUFFIX = / ?[([]([\d./]{1,6}) marks?[)\]]$/i;
 const ROMAN_LIST_ITEM = /^\(?(?:i{1,3}|iv|vi?)[.)] /i;
 const TICK = /^[✅✓✔☑]\ufe0f? ?| ?[✅✓✔☑]\ufe0f?$/u;
-const SECOND_QUESTION = / (?:q\.? ?)?\d{1,3}[.)] .{1,500}\(a\) /i;
+const INLINE_QUESTION_NUMBER = / (?:q\.? ?)?\d{1,3}[.)] /i;
 
 /** Joins wrapped lines with a space, and keeps paragraphs and list items apart. */
 function joinLines(lines: TextLine[]): string {
@@ -61,11 +61,16 @@ function readTail(lines: TextLine[]): Tail {
   return tail;
 }
 
+function containsNextQuestion(option: string): boolean {
+  const offset = option.search(INLINE_QUESTION_NUMBER);
+  return offset >= 0 && /\(a\) /i.test(option.slice(offset));
+}
+
 /** Detects skipped or repeated labels, and options that stayed inside another option's text. */
 function hasMisplacedOption(options: TextLine[][]): boolean {
   return options.some(([line], index) => {
     const label = line?.label;
-    if (label?.index !== index || line === undefined || SECOND_QUESTION.test(line.value)) {
+    if (label?.index !== index || line === undefined || containsNextQuestion(line.value)) {
       return true;
     }
     return matchInlineLabels(line.value).some(

@@ -1,4 +1,5 @@
 import { createLabel, LETTER_SOURCE } from './labels';
+import { collapseWhitespace } from './normalizeText';
 import type { KeyErrorCode } from './types';
 
 export type KeyResolution =
@@ -27,21 +28,24 @@ const LABEL_WITH_TEXT = new RegExp(
 );
 
 function normalizeOption(text: string): string {
-  return text.toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/[.।]$/, '');
+  return collapseWhitespace(text).toLowerCase().replace(/[‘’]/g, "'").replace(/[.।]$/, '');
+}
+
+function listIndexesOf<Value>(values: readonly Value[], target: Value): number[] {
+  return values.flatMap((value, index) => (value === target ? [index] : []));
 }
 
 /** Also matches `Supine` to the bilingual option `Supine (चित)`. */
 function findOptionsByText(options: readonly string[], text: string): number[] {
+  if (options.includes(text)) {
+    return listIndexesOf(options, text);
+  }
   const normalizedText = normalizeOption(text);
-  const matchers = [
-    (option: string) => option === text,
-    (option: string) => normalizeOption(option) === normalizedText,
-    (option: string) => normalizeOption(option).split(' (')[0] === normalizedText,
-  ];
-  const matches = matchers.map(isMatch =>
-    options.flatMap((option, index) => (isMatch(option) ? [index] : [])),
-  );
-  return matches.find(indexes => indexes.length > 0) ?? [];
+  const normalizedOptions = options.map(normalizeOption);
+  const candidates = normalizedOptions.includes(normalizedText)
+    ? normalizedOptions
+    : normalizedOptions.map(option => option.split(' (')[0]);
+  return listIndexesOf(candidates, normalizedText);
 }
 
 function createFailure(errorCode: KeyErrorCode): KeyResolution {

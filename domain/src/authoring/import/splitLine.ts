@@ -1,8 +1,12 @@
 import { hasSameStyle, matchInlineLabels, type Label, type LabelMatch } from './labels';
-import { classifyLine, INLINE_FIELD_START, isField, type TextLine } from './textLines';
+import {
+  classifyLine,
+  INLINE_FIELD_START,
+  isField,
+  MAX_LINE_LENGTH,
+  type TextLine,
+} from './textLines';
 
-/** Far longer than a valid question. A longer line stays whole, and is reported. */
-const MAX_SPLIT_LINE_LENGTH = 10_000;
 const REFERENCE_CONTINUATION = /^ ?(?:$|[,&+]|(?:and|or|और) )/i;
 
 /** In `Both (a) and (b)`, the labels refer to options and start none. */
@@ -79,7 +83,7 @@ function splitField(line: TextLine): TextLine[] {
 
 /** Splits a line that holds several of a question, its options, its key and its explanation. */
 export function splitLine(line: TextLine, nextLine: TextLine | undefined): TextLine[] {
-  if (line.text.length > MAX_SPLIT_LINE_LENGTH) {
+  if (line.text.length > MAX_LINE_LENGTH) {
     return [line];
   }
   if (isField(line)) {

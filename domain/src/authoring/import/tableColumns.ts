@@ -78,7 +78,7 @@ export function inferColumns(rows: TableRow[]): TableColumns | null {
   const text = isColumnOf(0, /^\d+\.?$/) ? 1 : 0;
   const key = [count - 1, count - 2].find(column => isColumnOf(column, /^[a-f]$/i)) ?? -1;
   const optionCount = key - text - 1;
-  if (optionCount < 2) {
+  if (optionCount < 2 || count > MAX_COLUMN_COUNT) {
     return null;
   }
   const options = Array.from({ length: optionCount }, (_, index) => text + 1 + index);

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { countLineBreaks } from './normalizeText';
 import type { SourceLine } from './types';
 
 export const DELIMITERS = ['\t', ',', ';', '|'];
@@ -10,8 +11,8 @@ export interface TableRow extends SourceLine {
 
 /** Longer than any valid row. It bounds the text that an unclosed quote makes the parser scan. */
 const MAX_ROW_LENGTH = 10_000;
-/** Empty cells, or the rule under a Markdown table's header. */
-const BLANK_ROW = /^[\s,;|":-]*$/;
+/** A row of empty cells has none, and neither has the rule under a Markdown table's header. */
+const CONTENT_CHARACTER = /[^\s,;|":-]/;
 
 function parseRow(text: string, delimiter: string): Omit<TableRow, 'lineNumber'> {
   const config = { delimiter, newline: '\n', preview: 1 } as const;
@@ -33,17 +34,18 @@ export function readRows(text: string, delimiter: string, maxCount: number): Tab
   const rows: TableRow[] = [];
   let offset = 0;
   let lineNumber = 1;
-  while (offset < text.length && rows.length < maxCount) {
-    const lineEnd = text.indexOf('\n', offset);
-    let rowText = text.slice(offset, lineEnd < 0 ? text.length : lineEnd);
-    if (!BLANK_ROW.test(rowText)) {
-      const row = parseRow(text.slice(offset, offset + MAX_ROW_LENGTH), delimiter);
-      rows.push({ ...row, lineNumber, cells: row.cells.map(cell => cell.trim()) });
-      rowText = row.text;
-      lineNumber += rowText.split('\n').length - 1;
+  while (rows.length < maxCount) {
+    const remainingText = text.slice(offset);
+    const contentOffset = remainingText.search(CONTENT_CHARACTER);
+    if (contentOffset < 0) {
+      break;
     }
-    offset += rowText.length + 1;
-    lineNumber += 1;
+    const rowOffset = remainingText.lastIndexOf('\n', contentOffset) + 1;
+    const row = parseRow(remainingText.slice(rowOffset, rowOffset + MAX_ROW_LENGTH), delimiter);
+    lineNumber += countLineBreaks(remainingText.slice(0, rowOffset));
+    rows.push({ ...row, lineNumber, cells: row.cells.map(cell => cell.trim()) });
+    lineNumber += countLineBreaks(row.text) + 1;
+    offset += rowOffset + row.text.length + 1;
   }
   return rows;
 }

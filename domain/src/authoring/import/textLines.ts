@@ -2,6 +2,9 @@ import { normalizeDigits } from '../../validation';
 import { LETTER_SOURCE, matchLeadingLabel, type Label } from './labels';
 import type { SourceLine } from './types';
 
+/** Longer than any valid question. A longer line is kept as it is, and is reported. */
+export const MAX_LINE_LENGTH = 10_000;
+
 export type FieldKind = 'answer' | 'explanation' | 'subject' | 'marks';
 
 /** A non-blank line of a paper, or one part of a line that holds several. */
@@ -59,25 +62,30 @@ export function isField({ kind }: TextLine): boolean {
   return kind !== 'question' && kind !== 'labelled' && kind !== 'text';
 }
 
-export function classifyLine(lineNumber: number, text: string, followsBlank: boolean): TextLine {
-  const line = { lineNumber, text, followsBlank, label: null, number: null };
+type Marker = Pick<TextLine, 'kind' | 'label' | 'number'> & { length: number };
 
+function readMarker(text: string): Marker {
   const questionMatch = QUESTION_MARKER.exec(text);
   if (questionMatch) {
     const number = questionMatch[1] ? Number(normalizeDigits(questionMatch[1])) : null;
-    return { ...line, kind: 'question', number, value: text.slice(questionMatch[0].length) };
+    return { kind: 'question', label: null, number, length: questionMatch[0].length };
   }
   const labelMatch = matchLeadingLabel(text);
   if (labelMatch) {
     const { label, endOffset } = labelMatch;
     const number = label.alphabet === 'digit' ? label.index + 1 : null;
-    return { ...line, kind: 'labelled', label, number, value: text.slice(endOffset).trim() };
+    return { kind: 'labelled', label, number, length: endOffset };
   }
   for (const [kind, pattern] of FIELD_PATTERNS) {
     const fieldMatch = pattern.exec(text);
     if (fieldMatch) {
-      return { ...line, kind, value: text.slice(fieldMatch[0].length) };
+      return { kind, label: null, number: null, length: fieldMatch[0].length };
     }
   }
-  return { ...line, kind: 'text', value: text };
+  return { kind: 'text', label: null, number: null, length: 0 };
+}
+
+export function classifyLine(lineNumber: number, text: string, followsBlank: boolean): TextLine {
+  const { kind, label, number, length } = readMarker(text);
+  return { lineNumber, text, followsBlank, kind, label, number, value: text.slice(length).trim() };
 }
