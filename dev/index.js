@@ -7,6 +7,7 @@ import { createNativeDeviceServices } from '../src/services/native';
 import { getPort } from './addresses';
 import { createEmulatorClient } from './emulatorClient';
 import { createFakeVendorServices } from './fakes/client';
+import { FakePaymentSheet } from './fakes/payments/FakePaymentSheet';
 
 /** The stack runs on the machine from which Metro served this bundle. */
 function getStackAddress() {
@@ -28,4 +29,9 @@ const services = {
   ...createFakeVendorServices(address, firebaseClient, deviceServices),
 };
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => (
+  <>
+    <App services={services} />
+    <FakePaymentSheet />
+  </>
+));

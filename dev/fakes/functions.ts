@@ -18,7 +18,7 @@ export function createDevDependencies(app: App, address: StackAddress): Dependen
     smsSender: createFakeSmsSender({ baseUrl: getFakeUrl(address, 'sms') }),
     pushSender: createFakePushSender({ baseUrl: getFakeUrl(address, 'push') }),
     liveRoomProvider: createFakeLiveRoomProvider({ baseUrl: getFakeUrl(address, 'liveRoom') }),
-    paymentProvider: createFakePaymentProvider({ baseUrl: getFakeUrl(address, 'payments') }),
+    paymentProvider: createFakePaymentProvider(),
     mediaRemover: createFakeMediaRemover({ baseUrl: getFakeUrl(address, 'media') }),
   };
 }

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { AdminRoutes } from './routes/admin';
 import type { AuthoringRoutes } from './routes/authoring';
 import type { ClassRoutes } from './routes/classes';
-import type { FeeRoutes } from './routes/fees';
+import type { AdminInvoiceFilter, FeeRoutes } from './routes/fees';
 import type { MessagingRoutes } from './routes/messaging';
 import type { ParentRoutes } from './routes/parents';
 import type { PerformanceRoutes } from './routes/performance';
@@ -27,7 +27,8 @@ export type TabName =
 
 export type InboxSection = 'doubts' | 'submissions' | 'chat';
 
-export type TabRoutes = Record<Exclude<TabName, 'Inbox'>, undefined> & {
+export type TabRoutes = Record<Exclude<TabName, 'Inbox' | 'Fees'>, undefined> & {
+  Fees: { filter: AdminInvoiceFilter } | undefined;
   Inbox: { section: InboxSection } | undefined;
 };
 

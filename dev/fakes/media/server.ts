@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { FakeServerContext } from '../types';
 import { createDiskStore, getFileName } from './diskStore';
 
-const pathsSchema = z.object({ paths: z.array(z.string()) });
 const prefixSchema = z.object({ pathPrefix: z.string().min(1) });
 const failureSchema = prefixSchema.extend({ skipCount: z.number().int().nonnegative() });
 
@@ -43,11 +42,6 @@ export function createMediaRouter({
 
   router.post('/list-files', json(), (request, response) => {
     response.json(store.listFiles(prefixSchema.parse(request.body).pathPrefix));
-  });
-
-  router.post('/remove-files', json(), (request, response) => {
-    pathsSchema.parse(request.body).paths.forEach(store.removeFile);
-    response.sendStatus(204);
   });
 
   router.post('/remove-directory', json(), (request, response) => {

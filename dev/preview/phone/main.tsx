@@ -5,6 +5,7 @@ import { createFirebaseServices } from '../../../src/services/firebase';
 import type { Services } from '../../../src/services/types';
 import { createEmulatorClient, signInAsUser } from '../../emulatorClient';
 import { createFakeVendorServices } from '../../fakes/client';
+import { FakePaymentSheet } from '../../fakes/payments/FakePaymentSheet';
 import { createBrowserDeviceServices } from '../device';
 import { address, deviceId } from '../tab';
 import { installOfflineSwitch, networkMonitor } from './network';
@@ -35,4 +36,9 @@ window.switchUser = async userId => {
   }
 };
 
-createRoot(document.getElementById('root')!).render(<App services={services} />);
+createRoot(document.getElementById('root')!).render(
+  <>
+    <App services={services} />
+    <FakePaymentSheet />
+  </>,
+);

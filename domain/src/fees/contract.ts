@@ -1,7 +1,28 @@
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { documentIdSchema } from '../validation';
+import { invoiceIssueSchema } from './schemas';
+import type { Checkout } from './types';
 
-export const feeCallables = {} as const satisfies CallableContracts;
+const invoiceRequestSchema = z.object({ invoiceId: documentIdSchema });
 
-export type FeeResponses = Record<never, never>;
+export const feeCallables = {
+  issueInvoices: { access: ['admin'], requestSchema: invoiceIssueSchema },
+  cancelInvoice: { access: ['admin'], requestSchema: invoiceRequestSchema },
+  cancelIssue: { access: ['admin'], requestSchema: z.object({ issueId: documentIdSchema }) },
+  markRefunded: { access: ['admin'], requestSchema: z.object({ paymentId: documentIdSchema }) },
+  createPaymentOrder: { access: ['student', 'parent'], requestSchema: invoiceRequestSchema },
+} as const satisfies CallableContracts;
 
-export type FeeErrorCode = never;
+export interface FeeResponses {
+  issueInvoices: { invoiceCount: number };
+  cancelIssue: { cancelledCount: number };
+  createPaymentOrder: Checkout;
+}
+
+export type FeeErrorCode =
+  | 'invoice_already_paid'
+  | 'invoice_cancelled'
+  | 'invoice_already_issued'
+  | 'invoice_no_students'
+  | 'invoice_due_date_past';

@@ -1,13 +1,13 @@
 import { rejectNotConfigured } from '@lamplight/domain';
 
 export interface MediaRemover {
-  /** Removes each file by the URL that `MediaStore.upload` returned. A missing file is no error. */
-  removeFiles(urls: string[]): Promise<void>;
-  /** Removes every file whose path starts with `pathPrefix`. */
+  /**
+   * Removes every file whose path starts with `pathPrefix`. Finding none is no error. The server
+   * builds the prefix: a stored URL comes from a client, and could name another user's file.
+   */
   removeDirectory(pathPrefix: string): Promise<void>;
 }
 
 export const unconfiguredMediaRemover: MediaRemover = {
-  removeFiles: () => rejectNotConfigured('media'),
   removeDirectory: () => rejectNotConfigured('media'),
 };

@@ -1,7 +1,26 @@
+import type { DeletionRequest } from '@lamplight/domain';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import type { Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
+import { subscribeToQuery } from './reads';
 
-export type DeletionRequestService = Record<never, never>;
+export interface DeletionRequestService {
+  /** For admins. The oldest comes first. */
+  subscribeToRequests(maxCount: number): Subscription<DeletionRequest[]>;
+}
 
-export function createDeletionRequestService(_client: FirebaseClient): DeletionRequestService {
-  return {};
+export function createDeletionRequestService({
+  firestore,
+}: FirebaseClient): DeletionRequestService {
+  return {
+    subscribeToRequests: maxCount =>
+      subscribeToQuery(
+        query(
+          collection(firestore, 'users'),
+          where('deletionRequestedAt', '!=', null),
+          orderBy('deletionRequestedAt'),
+          limit(maxCount),
+        ),
+      ),
+  };
 }
