@@ -2,6 +2,7 @@ import {
   DAY_MS,
   getIndiaDayStart,
   getParticipationId,
+  getRecordingPositionKey,
   getScheduledEnd,
   HOUR_MS,
   MINUTE_MS,
@@ -14,7 +15,7 @@ import { getSessionReference } from '../../functions/src/classes/sessions';
 import { getDocument, listDocuments } from '../../functions/src/common/documents';
 import { writeInBatches } from '../../functions/src/common/writeInBatches';
 import { simulateParticipants } from '../fakes/liveRoom/controls';
-import { storeSampleRecording } from '../fakes/liveRoom/recording';
+import { SAMPLE_DURATION_SECONDS, storeSampleRecording } from '../fakes/liveRoom/recording';
 import { readStackAddress } from '../stack/environment';
 import { TEST_LOGINS, type TestLogin } from '../testLogins';
 import { holdClass, listStudents, type Student } from './classHistory';
@@ -86,6 +87,22 @@ async function removeOldNotificationEvents({ firestore, now }: SeedContext): Pro
   await writeInBatches(firestore, oldEvents, (writeBatch, { ref }) => writeBatch.delete(ref));
 }
 
+/** Asha has watched the recording of one class that she missed, and part of the latest. */
+async function seedPlaybackPositions({ firestore, now }: SeedContext): Promise<void> {
+  const positions = [
+    { sessionId: 'morning-8', positionSeconds: SAMPLE_DURATION_SECONDS },
+    { sessionId: 'morning-11', positionSeconds: 45 },
+  ];
+  await writeInBatches(firestore, positions, (writeBatch, { sessionId, positionSeconds }) =>
+    writeBatch.set(
+      firestore.doc(
+        `users/${TEST_LOGINS.asha.id}/playbackPositions/${getRecordingPositionKey(sessionId)}`,
+      ),
+      { positionSeconds, durationSeconds: SAMPLE_DURATION_SECONDS, updatedAt: now },
+    ),
+  );
+}
+
 async function seedRaisedHands(
   { firestore, now }: SeedContext,
   session: ClassSession,
@@ -146,6 +163,7 @@ export async function seedClasses(context: SeedContext): Promise<void> {
     isoWeekdays: [2, 4],
   });
   await removeOldNotificationEvents(context);
+  await seedPlaybackPositions(context);
   await seedLiveClass(context);
 
   const tomorrowStart = getIndiaDayStart(now) + DAY_MS;

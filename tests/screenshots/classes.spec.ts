@@ -1,7 +1,8 @@
 import { DAY_MS, getIndiaDayStart, HOUR_MS } from '@lamplight/domain';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText, pickValue } from '../e2e/pages/classes';
+import { choosePill, getVisibleText, pickValue, pressDialogButton } from '../e2e/pages/classes';
+import { scheduleClass } from '../support/classFactory';
 import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 
 const LIVE_TITLE = 'Shock: types and first response';
@@ -106,6 +107,20 @@ test('scheduling', async ({ openDevice, t }) => {
   await expect(clashTitle).toBeVisible();
   await getVisibleText(page, t('classes.schedule.showAllDates')).scrollIntoViewIfNeeded();
   await capture(page, 'schedule-series');
+});
+
+test('cancelled class', async ({ backend, openDevice, t }) => {
+  const classroom = await backend.createClassroom();
+  const { title } = await scheduleClass(backend, classroom);
+  const { page } = await openDevice(classroom.teacher);
+  await expect(getVisibleText(page, title)).toBeVisible();
+  await capture(page, 'home-next-class');
+  await pressButton(page, new RegExp(`^${title}`));
+  await pressButton(page, t('classes.cancel.title'));
+  await capture(page, 'cancel-confirmation');
+  await pressDialogButton(page, t('classes.cancel.single.confirm'));
+  await expect(getVisibleText(page, t('classes.detail.cancelled.teacher'))).toBeVisible();
+  await capture(page, 'detail-cancelled');
 });
 
 test('editing', async ({ openDevice, t }) => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@lamplight/domain';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText } from '../e2e/pages/classes';
+import { choosePill, getVisibleText, pressDialogButton } from '../e2e/pages/classes';
 import { fillRoom, scheduleClass, startClass } from '../support/classFactory';
 import { capture, expect, holdReads, test } from '../support/screenshots';
 
@@ -70,10 +70,7 @@ test('from the waiting room to the recording', async ({ backend, openDevice, t }
   await pressButton(hostPage, `${t('classes.host.unmute')}: ${student.name}`);
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'invitation');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('classes.invitation.accept') })
-    .click();
+  await pressDialogButton(page, t('classes.invitation.accept'));
   await expect(getVisibleText(hostPage, t('classes.host.speaking'))).toBeVisible();
   await capture(page, 'speaking');
   await capture(hostPage, 'host-speaking');
@@ -88,8 +85,7 @@ test('from the waiting room to the recording', async ({ backend, openDevice, t }
 
 test('full room', async ({ backend, openDevice, t }) => {
   const classroom = await backend.createClassroom();
-  const { id } = await startClass(backend, classroom);
-  await fillRoom(backend, classroom, id);
+  await fillRoom(backend, classroom.batch, await startClass(backend, classroom));
   const { page } = await openDevice(classroom.student);
   await pressButton(page, t('classes.actions.join'));
   await expect(getVisibleText(page, t('classes.live.full'))).toBeVisible();

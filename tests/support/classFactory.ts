@@ -2,15 +2,20 @@ import {
   HOUR_MS,
   MAX_PARTICIPANT_COUNT,
   type Attendance,
+  type Batch,
   type ClassSchedule,
   type ClassSession,
+  type UserProfile,
 } from '@lamplight/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { waitUntil } from '../../dev/waitUntil';
 import {
+  buildAttendance,
   getAttendanceReference,
   toAttendance,
 } from '../../functions/src/classes/attendanceDocuments';
 import { getDocument } from '../../functions/src/common/documents';
+import { writeInBatches } from '../../functions/src/common/writeInBatches';
 import type { Backend } from './backend';
 import type { Classroom } from './factories';
 import { createUniqueId } from './testProject';
@@ -118,12 +123,23 @@ export async function recordClass(
   });
 }
 
-/** Admits 299 new students, which leaves room for the host only. */
+/** Stores new students as present. The default leaves room for the host only. */
 export async function fillRoom(
   backend: Backend,
-  { batch }: Host,
-  sessionId: string,
-): Promise<void> {
-  const students = await backend.createStudents(batch, MAX_PARTICIPANT_COUNT - 1);
-  await joinClass(backend, sessionId, students);
+  batch: Batch,
+  session: ClassSession,
+  studentCount = MAX_PARTICIPANT_COUNT - 1,
+): Promise<UserProfile[]> {
+  const { firestore } = backend;
+  const students = await backend.createStudents(batch, studentCount);
+  await writeInBatches(firestore, students, (writeBatch, student) =>
+    writeBatch.set(getAttendanceReference(firestore, session.id, student.id), {
+      ...buildAttendance(session, student),
+      joinedAt: session.startedAt,
+      lastSeenAt: FieldValue.serverTimestamp(),
+      queuedAt: FieldValue.serverTimestamp(),
+      isPresent: true,
+    }),
+  );
+  return students;
 }

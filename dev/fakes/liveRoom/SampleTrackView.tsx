@@ -64,9 +64,9 @@ function SampleCamera(): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 384 216" preserveAspectRatio="xMidYMid slice">
       <Rect width={384} height={216} fill={darkColors.featureFill} />
-      <Rect x={20} y={36} width={92} height={72} rx={6} fill={brandColors.navy} />
+      <Rect x={12} y={52} width={88} height={72} rx={6} fill={brandColors.navy} />
       <Path
-        d="M30 76h18l7-20 10 36 7-16h30"
+        d="M20 90h18l7-20 10 36 7-16h30"
         stroke={brandColors.gold}
         strokeWidth={3}
         fill="none"

@@ -8,6 +8,7 @@ import { createMediaControls } from '../media/controls';
 import { createSignature, SIGNATURE_HEADER } from './signatures';
 
 const SAMPLE_FILE = path.join(ROOT_DIRECTORY, 'dev/fakes/liveRoom/sampleRecording.mp4');
+export const SAMPLE_DURATION_SECONDS = 128;
 
 /** Stores the sample video in the media fake, and returns its MediaStore URL. */
 export async function storeSampleRecording(address: StackAddress, name: string): Promise<string> {

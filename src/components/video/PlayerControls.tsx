@@ -53,7 +53,7 @@ interface PlayerControlsProps {
   onChooseRate: () => void;
 }
 
-/** Covers the picture. While the video plays, the controls hide until the next tap. */
+/** Covers the picture. A tap hides the controls, also to read a paused slide, and shows them again. */
 export function PlayerControls({
   playback,
   isFullScreen,
@@ -67,15 +67,22 @@ export function PlayerControls({
   const [isHidden, setIsHidden] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
   const [skipCount, setSkipCount] = useState(0);
-  const canHide = status === 'playing' && !isDragging;
+  const shouldAutoHide = status === 'playing' && !isDragging;
 
   useEffect(() => {
-    if (!canHide) {
+    if (status !== 'playing') {
       setIsHidden(false);
     }
-    const timeoutId = setTimeout(() => setIsHidden(canHide), AUTO_HIDE_DELAY_MS);
+  }, [status]);
+
+  // Each skip restarts the delay.
+  useEffect(() => {
+    if (!shouldAutoHide) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setIsHidden(true), AUTO_HIDE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [canHide, isHidden, skipCount]);
+  }, [shouldAutoHide, isHidden, skipCount]);
 
   function skip(offsetSeconds: number): void {
     playback.seek(positionSeconds + offsetSeconds);
@@ -98,7 +105,7 @@ export function PlayerControls({
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => setIsHidden(canHide)}
+        onPress={() => setIsHidden(true)}
         style={StyleSheet.absoluteFill}
       />
       <Row gap="xl" style={styles.transport}>

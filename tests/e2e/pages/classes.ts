@@ -30,3 +30,13 @@ export function getVideoState(page: Page) {
     .locator('video')
     .evaluate(({ currentTime, playbackRate }: HTMLVideoElement) => ({ currentTime, playbackRate }));
 }
+
+export function pressDialogButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+/** Enters the live class from Home, as a student. */
+export async function joinFromHome(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Join class' }).click();
+  await page.getByRole('button', { name: 'Raise hand' }).waitFor();
+}

@@ -1,4 +1,9 @@
-import { getRecordingPositionKey, isPlaybackComplete, type ClassSession } from '@lamplight/domain';
+import {
+  getRecordingPositionKey,
+  isPlaybackComplete,
+  MINUTE_MS,
+  type ClassSession,
+} from '@lamplight/domain';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Play from 'lucide-react-native/icons/play';
@@ -17,11 +22,12 @@ export function RecordingCard({ session }: { session: ClassSession }): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useMainNavigation();
-  const { formatDay } = useFormatters();
+  const { formatDay, formatDuration } = useFormatters();
   const byline = useSessionByline(session);
   const position = usePlaybackPosition(getRecordingPositionKey(session.id));
   const isRecorded = session.status === 'recorded';
   const isWatched = position !== null && isPlaybackComplete(position);
+  const lengthMs = (session.endedAt ?? 0) - (session.startedAt ?? 0);
   const subtitle = `${formatDay(session.startAt)} · ${byline}`;
 
   function getProgressText(): string | undefined {
@@ -44,7 +50,12 @@ export function RecordingCard({ session }: { session: ClassSession }): ReactNode
     >
       <View style={[styles.thumbnail, !isRecorded && styles.pendingThumbnail]}>
         {isRecorded ? (
-          <IconCircle icon={Play} tone="primary" size={36} />
+          <>
+            <IconCircle icon={Play} tone="primary" size={32} />
+            <Text variant="caption" color="onFeatureSecondary" maxFontSizeMultiplier={1}>
+              {formatDuration(Math.max(lengthMs, MINUTE_MS))}
+            </Text>
+          </>
         ) : (
           <Icon icon={Hourglass} size={24} color="textSecondary" />
         )}
@@ -89,8 +100,9 @@ export function RecordingCard({ session }: { session: ClassSession }): ReactNode
 const useStyles = createThemedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   thumbnail: {
-    width: 88,
-    height: 64,
+    width: 84,
+    height: 68,
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
