@@ -1,4 +1,5 @@
 export * from './assignments';
+export * from './authorship';
 export * from './contract';
 export * from './doubts';
 export * from './materials';

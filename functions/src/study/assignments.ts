@@ -6,6 +6,7 @@ import type { CallableHandler } from '../common/types';
 import { writeInBatches } from '../common/writeInBatches';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { withdrawNotifications } from '../notifications/feedItems';
 import { assertAuthor, assertUnchanged } from './authorization';
 
 function querySubmissions({ firestore }: Dependencies, assignmentId: string): Query {
@@ -89,4 +90,5 @@ export const deleteAssignment: CallableHandler<'deleteAssignment'> = async (cont
     }
     transaction.delete(reference);
   });
+  await withdrawNotifications(context, request.assignmentId, ['assignment_created']);
 };

@@ -1,7 +1,7 @@
-import { AppError, type UserProfile } from '@lamplight/domain';
+import { AppError, canEditAuthoredItem, type UserProfile } from '@lamplight/domain';
 
 export function assertAuthor(caller: UserProfile, item: { id: string; authorId: string }): void {
-  if (item.authorId !== caller.id) {
+  if (!canEditAuthoredItem(caller, item)) {
     throw new AppError('permission_denied', `user ${caller.id} is not the author of ${item.id}`);
   }
 }

@@ -1,4 +1,5 @@
 import {
+  createExcerpt,
   isTeacherReply,
   type Batch,
   type Doubt,
@@ -10,8 +11,6 @@ import { findDocument } from '../common/documents';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 
-const MAX_EXCERPT_LENGTH = 120;
-
 type StoredDoubt = Omit<Doubt, 'updatedAt'> & { updatedAt: Timestamp };
 type StoredReply = Omit<DoubtReply, 'createdAt'> & { createdAt: Timestamp };
 
@@ -20,20 +19,23 @@ async function notifyOfPost(
   dependencies: Dependencies,
   transaction: Transaction,
   doubt: StoredDoubt,
-  post: { eventId: string; text: string; isByTeacher: boolean },
+  post: { eventId: string; authorId: string; text: string },
 ): Promise<void> {
+  const isByTeacher = isTeacherReply({ ...post, studentId: doubt.studentId });
   const batch = await findDocument<Batch>(dependencies.firestore.doc(`batches/${doubt.batchId}`));
   enqueueNotification(dependencies, transaction, {
     id: post.eventId,
     audience: {
       type: 'users',
-      userIds: post.isByTeacher ? [doubt.studentId] : (batch?.teacherIds ?? []),
+      userIds: isByTeacher ? [doubt.studentId] : (batch?.teacherIds ?? []),
     },
     content: {
-      kind: post.isByTeacher ? 'doubt_answered' : 'doubt_asked',
+      kind: isByTeacher ? 'doubt_answered' : 'doubt_asked',
       refId: doubt.id,
       title: doubt.subject,
-      body: Array.from(post.text).slice(0, MAX_EXCERPT_LENGTH).join(''),
+      body: createExcerpt(post.text),
+      studentId: doubt.studentId,
+      authorId: post.authorId,
     },
   });
 }
@@ -47,7 +49,7 @@ export async function handleNewDoubt(dependencies: Dependencies, doubtId: string
       await notifyOfPost(dependencies, transaction, doubt, {
         eventId: `doubt_asked_${doubtId}`,
         text: doubt.text,
-        isByTeacher: false,
+        authorId: doubt.studentId,
       });
     }
   });
@@ -61,7 +63,6 @@ export async function handleNewReply(dependencies: Dependencies, replyId: string
     return;
   }
   const reference = firestore.doc(`doubts/${reply.doubtId}`);
-  const isByTeacher = isTeacherReply(reply);
 
   await firestore.runTransaction(async transaction => {
     const doubt = await findDocument<StoredDoubt>(reference, transaction);
@@ -70,13 +71,13 @@ export async function handleNewReply(dependencies: Dependencies, replyId: string
     }
     // Events can repeat and arrive out of order, so only the latest activity sets the status.
     if (reply.createdAt > doubt.updatedAt) {
-      const status: DoubtStatus = isByTeacher ? 'answered' : 'open';
+      const status: DoubtStatus = isTeacherReply(reply) ? 'answered' : 'open';
       transaction.update(reference, { status, updatedAt: reply.createdAt });
     }
     await notifyOfPost(dependencies, transaction, doubt, {
       eventId: `doubt_reply_${replyId}`,
       text: reply.text,
-      isByTeacher,
+      authorId: reply.authorId,
     });
   });
 }

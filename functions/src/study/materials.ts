@@ -10,6 +10,7 @@ import { findDocument, getDocument, type Stored } from '../common/documents';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { withdrawNotifications } from '../notifications/feedItems';
 import { assertAuthor, assertCourseMember, assertUnchanged } from './authorization';
 
 function getContentFields(
@@ -98,4 +99,5 @@ export const deleteMaterial: CallableHandler<'deleteMaterial'> = async (context,
     return material;
   });
   await removeFile(context, deletedMaterial);
+  await withdrawNotifications(context, deletedMaterial.id, ['material_added', 'material_updated']);
 };

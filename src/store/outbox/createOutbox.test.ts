@@ -75,6 +75,14 @@ describe('sending', () => {
     expect(getSentPayloads()).toEqual(['first']);
   });
 
+  it('ignores an ID that is already queued', () => {
+    const { outbox, sender, getItems } = startOutbox({ isOnline: false });
+    outbox.enqueue(sender, { id: 'a', payload: 'text' });
+    outbox.enqueue(sender, { id: 'a', payload: 'text' });
+
+    expect(getItems()).toHaveLength(1);
+  });
+
   it('sends nothing after it is stopped', async () => {
     const { outbox, sender, stop } = startOutbox();
     stop();

@@ -1,4 +1,4 @@
-import type { Assignment } from '@lamplight/domain';
+import { canEditAuthoredItem, type Assignment } from '@lamplight/domain';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactNode } from 'react';
@@ -64,7 +64,7 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
   const { callFunction } = useServices();
-  const isAuthor = useProfile().id === assignment.authorId;
+  const canEdit = canEditAuthoredItem(useProfile(), assignment);
   const batch = useOwnBatches().find(({ id }) => id === batchId);
   const [section, setSection] = useState<ReviewSection>('submitted');
   const page = useReviewRows(assignment, section);
@@ -76,7 +76,7 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
           title={t('assignments.assignment')}
           subtitle={batch?.name}
           actions={
-            isAuthor && (
+            canEdit && (
               <AuthorMenu
                 title={assignment.title}
                 deleteMessage={t('assignments.deleteMessage')}

@@ -1,3 +1,4 @@
+import { canEditAuthoredItem } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../../components';
@@ -19,7 +20,7 @@ export function MaterialViewerScreen({
   const { materialId } = route.params;
   const { t } = useTranslation();
   const { callFunction } = useServices();
-  const { id: userId } = useProfile();
+  const profile = useProfile();
   const state = useMaterial(materialId);
   const unsentItems = useOutboxItems(materialSender, materialId);
 
@@ -34,7 +35,7 @@ export function MaterialViewerScreen({
                 title={material.title}
                 subtitle={`${material.subject} · ${material.topic}`}
                 actions={
-                  material.authorId === userId && (
+                  canEditAuthoredItem(profile, material) && (
                     <AuthorMenu
                       title={material.title}
                       editLabel={t('material.editOrReplace')}
