@@ -6,6 +6,8 @@ import type { BatchSubjectScore, RankedTest, TestScores } from './types';
 const WEAK_SUBJECT_COUNT = 2;
 /** With fewer answers, one mistake would decide the weakest subject. */
 const MIN_WEAK_ANSWER_COUNT = 3;
+/** In percentage points. A batch's subject is weak only if it trails the strongest by this much. */
+const MIN_BATCH_WEAKNESS_GAP = 5;
 const MAX_PRACTICE_TEST_COUNT = 5;
 export const BATCH_SUBJECT_TEST_COUNT = 10;
 
@@ -97,4 +99,16 @@ export function calculateBatchSubjectScores(
       return subject === null ? [] : { subject, scorePercentage };
     })
     .sort((left, right) => left.scorePercentage - right.scorePercentage);
+}
+
+/** `subjects` must be ordered weakest first. */
+export function selectWeakBatchSubjects(
+  subjects: readonly BatchSubjectScore[],
+): BatchSubjectScore[] {
+  const strongestPercentage = subjects.at(-1)?.scorePercentage ?? 0;
+  return subjects
+    .filter(
+      ({ scorePercentage }) => strongestPercentage - scorePercentage >= MIN_BATCH_WEAKNESS_GAP,
+    )
+    .slice(0, WEAK_SUBJECT_COUNT);
 }

@@ -54,7 +54,7 @@ export function LineChart({
 }: LineChartProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { formatDate } = useFormatters();
+  const { formatPattern } = useFormatters();
   const [width, setWidth] = useState(0);
   const baselineY = height - PLOT_INSET;
 
@@ -147,7 +147,7 @@ export function LineChart({
       <Row justify={points.length === 1 ? 'center' : 'space-between'} style={styles.dates}>
         {selectLabelledPoints(points).map((point, index) => (
           <Text key={index} variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {formatDate(point.time)}
+            {formatPattern(point.time, 'd MMM')}
           </Text>
         ))}
       </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, ProgressBar, Row, Text } from '..';
-import { formatPercentage } from './formatFigures';
+import { formatPercentage } from '../../i18n/formatFigures';
 
 interface SubjectBarProps {
   subject: string;

@@ -6,9 +6,9 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatPercentage, formatPercentile } from '../../i18n/formatFigures';
 import { ChartLegend } from './ChartLegend';
 import type { ChartPoint } from './chartGeometry';
-import { formatPercentage, formatPercentile } from './formatFigures';
 import { LineChart } from './LineChart';
 import { SelectedTestRow } from './SelectedTestRow';
 import { useChartSelection } from './useChartSelection';

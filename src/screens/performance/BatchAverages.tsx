@@ -2,12 +2,12 @@ import { calculateBatchPercentage, type Leaderboard } from '@lamplight/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, StatRow, Text } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
 import { LineChart } from '../../components/performance/LineChart';
 import { SelectedTestRow } from '../../components/performance/SelectedTestRow';
 import { useChartSelection } from '../../components/performance/useChartSelection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { formatPercentage } from '../../i18n/formatFigures';
 import { DEFAULT_RANGE, RangePills } from './RangePills';
 
 function AverageChart({ tests }: Pick<Leaderboard, 'tests'>): ReactNode {

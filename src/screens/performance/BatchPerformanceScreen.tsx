@@ -1,4 +1,8 @@
-import { BATCH_SUBJECT_TEST_COUNT, type BatchSummary } from '@lamplight/domain';
+import {
+  BATCH_SUBJECT_TEST_COUNT,
+  selectWeakBatchSubjects,
+  type BatchSummary,
+} from '@lamplight/domain';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
@@ -28,14 +32,12 @@ import { LeaderboardPreview } from './LeaderboardPreview';
 import { PerformanceHeader } from './PerformanceHeader';
 import { useLeaderboard } from './usePerformance';
 
-const WEAK_SUBJECT_COUNT = 2;
-
 function BatchSubjects({ subjects }: Pick<BatchSummary, 'subjects'>): ReactNode {
   const { t } = useTranslation();
   if (subjects.length === 0) {
     return null;
   }
-  const weakCount = Math.min(WEAK_SUBJECT_COUNT, subjects.length - 1);
+  const weakCount = selectWeakBatchSubjects(subjects).length;
   return (
     <>
       <SectionHeader title={t('performance.batch.subjects')} />

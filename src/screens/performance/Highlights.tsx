@@ -1,12 +1,12 @@
-import { calculateRankChange, type RankedTest } from '@lamplight/domain';
+import { calculateRankChange, isPersonalBest, type RankedTest } from '@lamplight/domain';
 import Award from 'lucide-react-native/icons/award';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
 import { getTrend } from '../../components/performance/ProgressBadges';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { formatPercentage } from '../../i18n/formatFigures';
 import type { StudentBatch } from './usePerformance';
 import { useStudentView } from './useStudentView';
 
@@ -44,14 +44,14 @@ export function Highlights({
           icon={trend.icon}
           tone={trend.tone}
           title={t(`performance.rankChange.${trend.name}`, { count: Math.abs(rankChange) })}
-          subtitle={t('performance.highlights.rankChange', {
+          subtitle={t(`performance.highlights.${rankChange === 0 ? 'sameRank' : 'rankChange'}`, {
             rank: latestResult.rank,
             previousRank: previousResult.rank,
           })}
           onPress={() => openResult(latestResult.testId)}
         />
       )}
-      {personalBest && (
+      {personalBest && isPersonalBest(studentRank, personalBest.testId) && (
         <ListRow
           icon={Award}
           title={t('performance.highlights.personalBest', {

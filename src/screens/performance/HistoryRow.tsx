@@ -2,9 +2,9 @@ import { calculateScorePercentage, formatScore, type TimelineEntry } from '@lamp
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, ListRow, Text } from '../../components';
-import { formatPercentage, formatPercentile } from '../../components/performance/formatFigures';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { formatPercentage, formatPercentile } from '../../i18n/formatFigures';
 
 interface HistoryRowProps {
   entry: TimelineEntry;

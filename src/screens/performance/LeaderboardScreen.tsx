@@ -28,7 +28,13 @@ import { useLeaderboard } from './usePerformance';
 /** No test has an empty ID. */
 const OVERALL_OPTION_VALUE = '';
 
-function OwnPosition({ row, isOverall }: { row: LeaderboardRow | null; isOverall: boolean }) {
+function OwnPosition({
+  row,
+  isOverall,
+}: {
+  row: LeaderboardRow | null;
+  isOverall: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Column fill>

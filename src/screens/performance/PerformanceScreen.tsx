@@ -54,7 +54,8 @@ export function PerformanceScreen({ route }: ScreenProps<'Performance'>): ReactN
       <StateView
         state={state}
         skeleton={<PerformanceSkeleton />}
-        empty={empty}
+        // Without a batch, a parent has been unlinked or a teacher's student has left.
+        empty={isOwn || batch ? empty : undefined}
         wrapPlaceholder={wrapInScrollContent}
       >
         {data => <StudentPerformance {...data} empty={empty} />}

@@ -9,11 +9,11 @@ import {
   StatRow,
   type EmptyStateProps,
 } from '../../components';
-import { formatPercentage, NO_VALUE } from '../../components/performance/formatFigures';
 import { ChartSkeleton } from '../../components/performance/skeletons';
 import { METRICS, TimelineChart, type Metric } from '../../components/performance/TimelineChart';
 import { getLoadedData, mapLoadState } from '../../hooks/loadState';
 import { useAttendancePercentage } from '../../hooks/useAttendancePercentage';
+import { formatPercentage, NO_VALUE } from '../../i18n/formatFigures';
 import { Highlights } from './Highlights';
 import { HistoryRow } from './HistoryRow';
 import { LeaderboardPreview } from './LeaderboardPreview';

@@ -2,11 +2,11 @@ import type { SubjectTrend } from '@lamplight/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatRow } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
 import { LineChart } from '../../components/performance/LineChart';
 import { SelectedTestRow } from '../../components/performance/SelectedTestRow';
 import { useChartSelection } from '../../components/performance/useChartSelection';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatPercentage } from '../../i18n/formatFigures';
 
 interface SubjectChartProps {
   trend: SubjectTrend;

@@ -21,10 +21,10 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
 import { getTrend } from '../../components/performance/ProgressBadges';
 import { SubjectBar } from '../../components/performance/SubjectBar';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { formatPercentage } from '../../i18n/formatFigures';
 import { sizes, spacing } from '../../theme';
 import { SubjectChart } from './SubjectChart';
 

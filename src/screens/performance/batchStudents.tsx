@@ -12,11 +12,11 @@ import {
   StateView,
   type EmptyStateProps,
 } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
 import { getLoadedData } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSubscription } from '../../hooks/useSubscription';
+import { formatPercentage } from '../../i18n/formatFigures';
 import type { StudentFilter } from '../../services/firebase/performance';
 
 const PREVIEW_ROW_COUNT = 3;

@@ -32,8 +32,8 @@ export interface StudentBatch {
 /** The student's batches that the viewer may see. The one with the latest result comes first. */
 export function useStudentBatches(studentId: string): LoadState<StudentBatch[]> {
   const { performance } = useServices();
-  const { role, batchIds, wardBatchIds } = useProfile();
-  const visibleBatchIds = role === 'parent' ? wardBatchIds : batchIds;
+  const { batchIds, wardIds, wardBatchIds } = useProfile();
+  const visibleBatchIds = wardIds.includes(studentId) ? wardBatchIds : batchIds;
   const key = [studentId, visibleBatchIds];
 
   const state = combineLoadStates({

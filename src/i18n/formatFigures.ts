@@ -4,7 +4,8 @@ export const NO_VALUE = '—';
 
 /** A whole number: `68%`, `−25%`. */
 export function formatPercentage(percentage: number | null | undefined): string {
-  return typeof percentage === 'number' ? `${formatScore(Math.round(percentage))}%` : NO_VALUE;
+  // toFixed rounds −12.5 and 12.5 alike, which Math.round does not.
+  return typeof percentage === 'number' ? `${formatScore(Number(percentage.toFixed(0)))}%` : NO_VALUE;
 }
 
 /** At most one decimal: `87.6`, `50`. */
