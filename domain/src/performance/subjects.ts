@@ -7,7 +7,7 @@ const WEAK_SUBJECT_COUNT = 2;
 /** With fewer answers, one mistake would decide the weakest subject. */
 const MIN_WEAK_ANSWER_COUNT = 3;
 /** In percentage points. A batch's subject is weak only if it trails the strongest by this much. */
-const MIN_BATCH_WEAKNESS_GAP = 5;
+export const MIN_BATCH_WEAKNESS_GAP = 5;
 const MAX_PRACTICE_TEST_COUNT = 5;
 export const BATCH_SUBJECT_TEST_COUNT = 10;
 

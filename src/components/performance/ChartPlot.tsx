@@ -40,12 +40,7 @@ export const ChartPlot = memo(function ChartPlot({
         strokeWidth={isDense ? 1 : 1.5}
         strokeDasharray={COMPARISON_DASH}
       />
-      <Path
-        testID="chart-line"
-        d={geometry.linePath}
-        stroke={colors.selected}
-        strokeWidth={isDense ? 1.5 : 3}
-      />
+      <Path d={geometry.linePath} stroke={colors.selected} strokeWidth={isDense ? 1.5 : 3} />
       <Path
         d={geometry.missedMarks.map(drawCross).join('')}
         stroke={colors.error}

@@ -131,7 +131,7 @@ export function LineChart({
                 : { left: selected.x - TOOLTIP_WIDTH / 2 },
             ]}
           >
-            <View style={styles.tooltip}>
+            <View testID="chart-tooltip" style={styles.tooltip}>
               <Text
                 variant="caption"
                 weight="semibold"

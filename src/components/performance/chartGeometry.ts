@@ -53,7 +53,9 @@ export function calculateAxisTicks(values: readonly number[], axis: ChartAxis): 
   }
   const minValue = Math.min(...values, 100 - MIN_PERCENTAGE_SPAN);
   const maxValue = Math.max(...values, minValue + MIN_PERCENTAGE_SPAN);
-  return ticks(...nice(minValue, maxValue, TICK_COUNT), TICK_COUNT);
+  return ticks(...nice(minValue, maxValue, TICK_COUNT), TICK_COUNT).map(tick =>
+    Math.min(tick, 100),
+  );
 }
 
 /** Points are evenly spaced: two tests on one day would overlap on a time scale. */

@@ -112,7 +112,7 @@ export function WardOverview({ studentId, name }: WardProps): ReactNode {
         <>
           <SectionHeader title={t('parents.home.teachers', { name })} />
           <RowGroup>
-            <WardTeacherRows studentId={studentId} batchIds={batchIds} />
+            <WardTeacherRows batchIds={batchIds} />
           </RowGroup>
         </>
       )}

@@ -1,5 +1,6 @@
 import {
   BATCH_SUBJECT_TEST_COUNT,
+  MIN_BATCH_WEAKNESS_GAP,
   selectWeakBatchSubjects,
   type BatchSummary,
 } from '@lamplight/domain';
@@ -54,7 +55,10 @@ function BatchSubjects({ subjects }: Pick<BatchSummary, 'subjects'>): ReactNode 
           />
         ))}
         <Text variant="caption" color="textSecondary">
-          {t('performance.batch.subjectsHint', { total: BATCH_SUBJECT_TEST_COUNT })}
+          {t('performance.batch.subjectsHint', { total: BATCH_SUBJECT_TEST_COUNT })}{' '}
+          {t(weakCount > 0 ? 'performance.batch.weakHint' : 'performance.batch.noWeakHint', {
+            points: MIN_BATCH_WEAKNESS_GAP,
+          })}
         </Text>
       </Card>
     </>
@@ -71,7 +75,7 @@ export function BatchPerformanceScreen({ route }: ScreenProps<'BatchPerformance'
 
   const documents = combineLoadStates({
     leaderboard: useLeaderboard(batchId),
-    summary: useSubscription([batchId], () =>
+    summary: useSubscription<BatchSummary | null>([batchId], () =>
       batchId === undefined
         ? createConstantSubscription(null)
         : performance.subscribeToBatchSummary(batchId),

@@ -11,6 +11,9 @@ jest.mock('../../hooks/useAttendancePercentage', () => ({
   useAttendancePercentage: () => ({ status: 'content', data: 91 }),
 }));
 
+// FlashList updates its state on a timer after layout, which would happen outside act().
+jest.useFakeTimers();
+
 const PARENT = { id: 'sunita', role: 'parent' as const, batchIds: [], wardBatchIds: ['morning'] };
 const TEST_COUNTS_BY_BATCH_ID: Record<string, number> = { morning: 12, evening: 2 };
 const SUBJECT_SCORES = [

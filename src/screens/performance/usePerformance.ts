@@ -58,7 +58,7 @@ export function useStudentBatches(studentId: string): LoadState<StudentBatch[]> 
 /** Null without a batch, and until the batch's first test is ranked. */
 export function useLeaderboard(batchId: string | undefined): LoadState<Leaderboard | null> {
   const { performance } = useServices();
-  return useSubscription([batchId], () =>
+  return useSubscription<Leaderboard | null>([batchId], () =>
     batchId === undefined
       ? createConstantSubscription(null)
       : performance.subscribeToLeaderboard(batchId),
