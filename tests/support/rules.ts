@@ -1,12 +1,20 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { isStaffRole, type Role, type UserProfile } from '@lamplight/domain';
-import { doc, setDoc, setLogLevel, type DocumentData, type Firestore } from 'firebase/firestore';
+import {
+  deleteDoc,
+  doc,
+  setDoc,
+  setLogLevel,
+  type DocumentData,
+  type Firestore,
+} from 'firebase/firestore';
 import { buildTestProfile } from './factories';
 import { createUniqueId, readRules } from './testProject';
 
 export interface RulesHarness {
   /** Writes a document as the server does, past the rules. */
   seedDocument(path: string, data: DocumentData): Promise<void>;
+  deleteDocument(path: string): Promise<void>;
   /**
    * Stores a profile, and returns a client that is signed in as its user. The user ID defaults to
    * `role`, and `claims` to those that the server grants to the role.
@@ -39,6 +47,8 @@ export function setUpRules(): RulesHarness {
 
   return {
     seedDocument,
+    deleteDocument: path =>
+      environment.withSecurityRulesDisabled(context => deleteDoc(doc(context.firestore(), path))),
     async signInAs(
       role,
       { id = role, ...fields } = {},
