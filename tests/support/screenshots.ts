@@ -57,6 +57,8 @@ async function reportViolations(page: Page, name: string): Promise<void> {
   // The disabled rules concern a web page's keyboard scrolling, which a phone app does not have.
   const { violations } = await new AxeBuilder({ page })
     .include('body')
+    // axe cannot run in the note viewer's frame, where scripts are off.
+    .exclude('iframe[sandbox]')
     .disableRules('scrollable-region-focusable')
     .analyze();
   for (const { id, help, impact, nodes } of violations) {
