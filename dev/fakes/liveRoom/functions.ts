@@ -1,8 +1,10 @@
 import { AppError } from '@lamplight/domain';
 import type { LiveRoomProvider } from '../../../functions/src/classes/liveRoomProvider';
 import { postJson } from '../postJson';
+import { isSignatureValid } from '../signatures';
 import type { FakeFunctionsContext } from '../types';
-import { createToken, isSignatureValid, SIGNATURE_HEADER } from './signatures';
+import { SIGNATURE_HEADER } from './protocol';
+import { createToken } from './tokens';
 
 export function createFakeLiveRoomProvider({ baseUrl }: FakeFunctionsContext): LiveRoomProvider {
   return {

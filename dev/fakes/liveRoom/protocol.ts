@@ -14,4 +14,7 @@ export interface CommandRequest {
   command: RoomCommand;
 }
 
+/** Carries the signature of the recording callback. */
+export const SIGNATURE_HEADER = 'x-live-room-signature';
+
 export const POLL_INTERVAL_MS = 700;

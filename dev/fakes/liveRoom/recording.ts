@@ -5,7 +5,8 @@ import { getFunctionUrl, type StackAddress } from '../../addresses';
 import { ROOT_DIRECTORY } from '../../stack/paths';
 import { getFakeUrl } from '../getFakeUrl';
 import { createMediaControls } from '../media/controls';
-import { createSignature, SIGNATURE_HEADER } from './signatures';
+import { createSignature } from '../signatures';
+import { SIGNATURE_HEADER } from './protocol';
 
 const SAMPLE_FILE = path.join(ROOT_DIRECTORY, 'dev/fakes/liveRoom/sampleRecording.mp4');
 export const SAMPLE_DURATION_SECONDS = 128;

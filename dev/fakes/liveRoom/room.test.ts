@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@lamplight/domain';
 import { createClock } from '../../clock';
 import { createRoom } from './room';
-import { createToken, parseToken } from './signatures';
+import { createToken, parseToken } from './tokens';
 
 const MEERA = { userId: 'meera', userName: 'Meera', isHost: true };
 const ASHA = { userId: 'asha', userName: 'Asha', isHost: false };

@@ -4,8 +4,8 @@ import type { FakeServerContext } from '../types';
 import type { CommandRequest } from './protocol';
 import { deliverRecording } from './recording';
 import { createRoom, type Room } from './room';
-import { parseToken } from './signatures';
 import { createSimulationStore, sendSimulatedHeartbeats } from './simulation';
+import { parseToken } from './tokens';
 
 /** Long enough to see "Recording on its way". */
 const RECORDING_DELAY_MS = 5 * SECOND_MS;

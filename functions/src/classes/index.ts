@@ -1,10 +1,11 @@
+import { createWebhookEndpoint } from '../common/createWebhookEndpoint';
 import type { FunctionArea } from '../common/types';
 import { cancelSessions, updateSessions } from './changeSessions';
 import { finalizeEndedSessions } from './finalizeEndedSessions';
 import { answerHand, endSession, startSession } from './hostSession';
 import { joinSession } from './joinSession';
 import { listSessionClashes } from './listSessionClashes';
-import { createRecordingEndpoint } from './receiveRecording';
+import { storeRecording } from './receiveRecording';
 import { scheduleSessions } from './scheduleSessions';
 import {
   closeOverdueSessions,
@@ -29,5 +30,7 @@ export const classArea: FunctionArea = {
     refreshParticipantCounts,
     finalizeEndedSessions,
   },
-  createEndpoints: dependencies => ({ receiveRecording: createRecordingEndpoint(dependencies) }),
+  createEndpoints: dependencies => ({
+    receiveRecording: createWebhookEndpoint(callback => storeRecording(dependencies, callback)),
+  }),
 };

@@ -1,5 +1,5 @@
 import { rejectNotConfigured } from '@lamplight/domain';
-import type { IncomingHttpHeaders } from 'node:http';
+import type { Webhook } from '../common/createWebhookEndpoint';
 
 export interface RoomGrant {
   roomName: string;
@@ -7,12 +7,6 @@ export interface RoomGrant {
   userName: string;
   /** Only the host may publish video, and mute or unmute others. */
   isHost: boolean;
-}
-
-export interface RecordingCallback {
-  /** The exact bytes that the vendor signed. */
-  rawBody: Buffer;
-  headers: IncomingHttpHeaders;
 }
 
 export interface RoomRecording {
@@ -30,7 +24,7 @@ export interface LiveRoomProvider {
   /** Disconnects everyone and stops the recording. */
   closeRoom(roomName: string): Promise<void>;
   /** Rejects with `permission_denied` unless the vendor's signature is valid. */
-  verifyRecordingCallback(callback: RecordingCallback): Promise<RoomRecording>;
+  verifyRecordingCallback(callback: Webhook): Promise<RoomRecording>;
 }
 
 export const unconfiguredLiveRoomProvider: LiveRoomProvider = {

@@ -1,23 +1,12 @@
-import { AppError, type ClassSession, type ErrorCode } from '@lamplight/domain';
-import { onRequest, type HttpsFunction } from 'firebase-functions/https';
+import { AppError, type ClassSession } from '@lamplight/domain';
+import type { Webhook } from '../common/createWebhookEndpoint';
 import { listDocuments } from '../common/documents';
 import type { Dependencies } from '../dependencies';
-import type { RecordingCallback } from './liveRoomProvider';
 import { notifyBatch } from './notifyBatch';
 import { getSessionReference } from './sessions';
 
-const HTTP_STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
-  permission_denied: 401,
-  not_found: 404,
-  invalid_request: 409,
-  not_configured: 501,
-};
-
 /** Moves an ended class to `recorded`. The first recording of a room stays. */
-export async function storeRecording(
-  dependencies: Dependencies,
-  callback: RecordingCallback,
-): Promise<void> {
+export async function storeRecording(dependencies: Dependencies, callback: Webhook): Promise<void> {
   const { firestore, liveRoomProvider } = dependencies;
   const { roomName, recordingUrl } = await liveRoomProvider.verifyRecordingCallback(callback);
 
@@ -43,21 +32,5 @@ export async function storeRecording(
       recordingUrl,
     });
     notifyBatch(dependencies, transaction, { kind: 'recording_ready', session });
-  });
-}
-
-/** Any status but 204 asks the vendor to send the callback again. */
-export function createRecordingEndpoint(dependencies: Dependencies): HttpsFunction {
-  return onRequest(async ({ rawBody = Buffer.alloc(0), headers }, response) => {
-    try {
-      await storeRecording(dependencies, { rawBody, headers });
-      response.sendStatus(204);
-    } catch (error) {
-      const status = error instanceof AppError && HTTP_STATUS_BY_ERROR_CODE[error.code];
-      if (!status) {
-        throw error;
-      }
-      response.sendStatus(status);
-    }
   });
 }

@@ -7,7 +7,7 @@ import { Badge, Card, Column, Row, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { createThemedStyles, radii } from '../../../theme';
+import { createThemedStyles, radii, spacing } from '../../../theme';
 import { CountdownBadge } from '../SessionBadges';
 import { formatWeekdays } from '../weekdays';
 import { useSessionByline } from './useSessionByline';
@@ -60,7 +60,7 @@ export function UpcomingCard({ session }: { session: ClassSession }): ReactNode 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   time: { minWidth: 50 },
   rule: {
     width: 3,

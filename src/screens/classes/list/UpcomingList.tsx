@@ -9,13 +9,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ItemList, Text } from '../../../components';
 import { mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useSessions } from '../../../hooks/useSessions';
-import { spacing } from '../../../theme';
 import { UpcomingCard } from './UpcomingCard';
 import { WeekStrip } from './WeekStrip';
 
@@ -58,13 +56,11 @@ export function UpcomingList({ onSchedule }: { onSchedule?: () => void }): React
 
   return (
     <>
-      <View style={styles.strip}>
-        <WeekStrip
-          todayStart={todayStart}
-          selectedDayStart={selectedDayStart}
-          onSelect={setPickedDayStart}
-        />
-      </View>
+      <WeekStrip
+        todayStart={todayStart}
+        selectedDayStart={selectedDayStart}
+        onSelect={setPickedDayStart}
+      />
       <ItemList
         key={selectedDayStart}
         {...paging}
@@ -87,7 +83,3 @@ export function UpcomingList({ onSchedule }: { onSchedule?: () => void }): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -1,12 +1,12 @@
 import { DAY_MS, getIndiaDayStart } from '@lamplight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Circle, Text, Touchable } from '../../../components';
 import { getLoadedData } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSessions } from '../../../hooks/useSessions';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 
 const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 8;
@@ -56,7 +56,10 @@ interface WeekStripProps {
 
 /** Pages through the coming weeks. Only the visible week is read, to mark its days with classes. */
 export function WeekStrip({ todayStart, selectedDayStart, onSelect }: WeekStripProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  const styles = useStyles();
+  const screenWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  // On a narrow phone the strip extends into the gutter, so that each day stays a full touch target.
+  const dayWidth = Math.max((screenWidth - 2 * spacing.lg) / DAYS_PER_WEEK, sizes.touchTarget);
   const [weekIndex, setWeekIndex] = useState(0);
   const fromTime = todayStart + weekIndex * WEEK_MS;
   const { state } = useSessions(
@@ -70,7 +73,7 @@ export function WeekStrip({ todayStart, selectedDayStart, onSelect }: WeekStripP
   );
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={[styles.strip, { width: dayWidth * DAYS_PER_WEEK }]}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -86,7 +89,7 @@ export function WeekStrip({ todayStart, selectedDayStart, onSelect }: WeekStripP
             dayStart={dayStart}
             isSelected={dayStart === selectedDayStart}
             hasClass={classDays.has(dayStart)}
-            width={width / DAYS_PER_WEEK}
+            width={dayWidth}
             onPress={() => onSelect(dayStart)}
           />
         ))}
@@ -96,6 +99,7 @@ export function WeekStrip({ todayStart, selectedDayStart, onSelect }: WeekStripP
 }
 
 const useStyles = createThemedStyles(colors => ({
+  strip: { alignSelf: 'center', marginBottom: spacing.sm },
   day: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.control },
   selectedDay: { backgroundColor: colors.selected },
 }));

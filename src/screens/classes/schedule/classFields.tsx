@@ -157,7 +157,7 @@ export function RecurrenceFields({ form }: FormProps): ReactNode {
   return (
     <>
       <Field label={t('classes.schedule.weekdays')} error={weekdays.error}>
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row wrap>
           {ISO_WEEKDAYS.map(weekday => (
             <Pill
               key={weekday}
