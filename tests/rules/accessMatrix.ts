@@ -249,4 +249,5 @@ export const ACCESS_MATRIX = [
   { path: 'notificationEvents/x' },
   { path: 'testScores/x', data: OF_BATCH },
   { path: 'performanceInputs/version' },
+  { path: 'counters/receipts' },
 ];
