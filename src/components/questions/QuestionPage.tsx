@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { MOTION_DURATION_MS, spacing } from '../../theme';
 
 const ACTIVATION_DISTANCE = 20;
@@ -19,6 +20,10 @@ interface QuestionPageProps {
 
 /** A Screen's scrolling body that a horizontal swipe turns to another question. */
 export function QuestionPage({ questionKey, onSwipe, children }: QuestionPageProps): ReactNode {
+  const navigation = useMainNavigation();
+  // From iOS 26, a swipe to the right anywhere on a screen goes back by default.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
   const translateX = useSharedValue(0);
   const panGesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],

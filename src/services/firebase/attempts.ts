@@ -32,16 +32,13 @@ export interface AttemptService {
   fetchAttempt(testId: string, studentId: string): Promise<Attempt | null>;
   /** For the student and linked parents. The latest closing time first. */
   subscribeToFinalizedAttempts(studentId: string, maxCount: number): Subscription<Attempt[]>;
-  /** The finalized attempts of tests that have not been ranked yet. */
+  /** In progress, or finalized with the test not ranked yet. */
   subscribeToUnrankedAttempts(studentId: string, maxCount: number): Subscription<Attempt[]>;
-  subscribeToAttemptsInProgress(studentId: string, maxCount: number): Subscription<Attempt[]>;
   /** Emits the attempt while another device holds it, and null while `deviceId` does. */
   subscribeToTakeover(writer: AttemptWriter): Subscription<Attempt | null>;
   /** Merges `changes` per question. Stays pending while offline. */
   saveResponses(writer: AttemptWriter, changes: AttemptResponses): Promise<void>;
 }
-
-const IS_FINALIZED = where('status', 'in', ['submitted', 'auto_submitted']);
 
 export function createAttemptService({ firestore }: FirebaseClient): AttemptService {
   function getReference(testId: string, studentId: string): DocumentReference {
@@ -85,13 +82,15 @@ export function createAttemptService({ firestore }: FirebaseClient): AttemptServ
     fetchAttempt: (testId, studentId) => fetchDocument(getReference(testId, studentId)),
 
     subscribeToFinalizedAttempts: (studentId, maxCount) =>
-      subscribeToAttempts(studentId, IS_FINALIZED, orderBy('closesAt', 'desc'), limit(maxCount)),
+      subscribeToAttempts(
+        studentId,
+        where('status', 'in', ['submitted', 'auto_submitted']),
+        orderBy('closesAt', 'desc'),
+        limit(maxCount),
+      ),
 
     subscribeToUnrankedAttempts: (studentId, maxCount) =>
-      subscribeToAttempts(studentId, IS_FINALIZED, where('rank', '==', null), limit(maxCount)),
-
-    subscribeToAttemptsInProgress: (studentId, maxCount) =>
-      subscribeToAttempts(studentId, where('status', '==', 'in_progress'), limit(maxCount)),
+      subscribeToAttempts(studentId, where('rank', '==', null), limit(maxCount)),
 
     subscribeToTakeover: ({ testId, studentId, deviceId }) =>
       subscribeToTestAttempt(testId, studentId, where('deviceId', '!=', deviceId)),

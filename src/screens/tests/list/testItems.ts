@@ -90,7 +90,7 @@ export function createTestItems(
     ...attemptsInProgress.map(createInProgressItem),
   ];
   for (const item of newItems) {
-    if (items.get(item.id)?.kind !== 'done') {
+    if (items.get(item.id)?.kind !== 'done' || item.kind === 'done') {
       items.set(item.id, item);
     }
   }

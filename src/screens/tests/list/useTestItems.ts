@@ -1,3 +1,4 @@
+import type { Attempt } from '@lamplight/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -44,35 +45,31 @@ function useLocalAttempts(): AttemptInProgress[] {
   }));
 }
 
-/** Pauses under another screen, where it would download the attempt again after each answer. */
-function useServerAttemptsInProgress(): AttemptInProgress[] {
+/** Pauses under another screen, where it would download an attempt again after each answer. */
+function useUnrankedAttempts(): LoadState<Attempt[]> {
   const { attempts } = useServices();
   const studentId = useProfile().id;
   const isFocused = useIsFocused();
-  const state = useSubscription(
-    ['attemptsInProgress', studentId],
+  return useSubscription(
+    ['unrankedAttempts', studentId],
     () =>
-      isFocused ? attempts.subscribeToAttemptsInProgress(studentId, MAX_UNCLOSED_TEST_COUNT) : null,
+      isFocused ? attempts.subscribeToUnrankedAttempts(studentId, MAX_UNCLOSED_TEST_COUNT) : null,
     isFocused ? 0 : 1,
   );
-  return getLoadedData(state) ?? [];
 }
 
 /** The student's unclosed tests with their attempts, followed by `history`. */
 export function useTestItems(history = NO_HISTORY): TestItems {
-  const { tests, attempts } = useServices();
-  const { id: studentId, batchIds } = useProfile();
+  const { tests } = useServices();
+  const { batchIds } = useProfile();
   const localAttempts = useLocalAttempts();
-  const serverAttempts = useServerAttemptsInProgress();
 
   const sources = combineLoadStates({
     history,
     unclosedTests: useSubscription(['unclosedTests', batchIds], () =>
       tests.subscribeToUnclosedTests(batchIds, MAX_UNCLOSED_TEST_COUNT),
     ),
-    unrankedAttempts: useSubscription(['unrankedAttempts', studentId], () =>
-      attempts.subscribeToUnrankedAttempts(studentId, MAX_UNCLOSED_TEST_COUNT),
-    ),
+    unrankedAttempts: useUnrankedAttempts(),
   });
   const serverTime = useServerTimeAt(
     getLoadedData(sources)?.unclosedTests.flatMap(test => [test.opensAt, test.closesAt]) ?? [],
@@ -80,12 +77,14 @@ export function useTestItems(history = NO_HISTORY): TestItems {
 
   return {
     localItems: localAttempts.map(createInProgressItem),
-    state: mapLoadState(sources, data =>
-      createTestItems(
-        [...joinTestRecords(data.unclosedTests, data.unrankedAttempts), ...data.history],
-        [...serverAttempts, ...localAttempts],
+    state: mapLoadState(sources, ({ unclosedTests, unrankedAttempts, history: records }) => {
+      const inProgress = unrankedAttempts.filter(attempt => attempt.status === 'in_progress');
+      const finalized = unrankedAttempts.filter(attempt => attempt.status !== 'in_progress');
+      return createTestItems(
+        [...joinTestRecords(unclosedTests, finalized), ...records],
+        [...inProgress, ...localAttempts],
         serverTime,
-      ),
-    ),
+      );
+    }),
   };
 }

@@ -48,7 +48,7 @@ export function PaletteLegend({ entries }: { entries: PaletteEntry[] }): ReactNo
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Row gap="none" wrap style={styles.legend}>
+    <View style={styles.legend}>
       {entries.map(({ appearance, label }) => (
         <Row key={label} style={styles.legendEntry}>
           <View style={[styles.swatch, getShapeStyle(colors, appearance, spacing.xs)]}>
@@ -59,7 +59,7 @@ export function PaletteLegend({ entries }: { entries: PaletteEntry[] }): ReactNo
           </Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -119,7 +119,7 @@ export function PaletteGrid({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  legend: { rowGap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   legendEntry: { width: '50%', paddingRight: spacing.sm },
   swatch: { width: 18, height: 18, borderWidth: 1 },
   dot: {
