@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column, ProgressBar, Row, Text } from '../../components';
+import { formatPercentage } from '../../components/performance/formatFigures';
 import type { ColorName } from '../../theme';
-import { formatPercentage } from './format';
 
 interface LabelledBarProps {
   label: string;

@@ -2,10 +2,11 @@ import { formatScore, hasDoubtfulKey, type QuestionReport } from '@lamplight/dom
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, ProgressBar, Row, Text } from '../../components';
+import { formatPercentage } from '../../components/performance/formatFigures';
 import { formatOptionLetters } from '../../components/questions';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { DoubtfulKeyBadge } from './DoubtfulKeyCard';
-import { formatPercentage, getPercentageColor } from './format';
+import { getPercentageColor } from './format';
 
 /** The question's most important state, or else its subject. */
 export function QuestionBadge({ question }: { question: QuestionReport }): ReactNode {

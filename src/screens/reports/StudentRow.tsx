@@ -1,4 +1,4 @@
-import { formatScore, type StudentResult, type Test } from '@lamplight/domain';
+import { formatScore, MINUTE_MS, type StudentResult, type Test } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ const AVATAR_SIZE = 36;
 
 export function StudentRow({ test, result }: { test: Test; result: StudentResult }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatInlineDateTime } = useFormatters();
+  const { formatInlineDateTime } = useFormatters();
   const navigation = useMainNavigation();
   const { studentId, studentName, attempt } = result;
   const avatar = <Avatar name={studentName} size={AVATAR_SIZE} />;
@@ -33,7 +33,7 @@ export function StudentRow({ test, result }: { test: Test; result: StudentResult
   const timeText =
     status === 'auto_submitted'
       ? t('reports.students.timeUp')
-      : formatDuration(submittedAt - startedAt);
+      : t('common.time.minutes', { minutes: Math.ceil((submittedAt - startedAt) / MINUTE_MS) });
   const subtitle = `${t('reports.students.counts', { correctCount, wrongCount })} · ${timeText}`;
   return (
     <ListRow

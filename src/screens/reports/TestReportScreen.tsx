@@ -3,10 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillGroup, Screen, ScreenHeader, StateView, wrapInScrollContent } from '../../components';
 import { getLoadedData } from '../../hooks/loadState';
-import { useServices } from '../../hooks/useAppScope';
-import { useSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/types';
 import { TestActions } from '../authoring/TestActions';
+import { useTest } from '../tests/shared/useTestAttempt';
 import { ExportButton } from './ExportButton';
 import { LiveOverview } from './LiveOverview';
 import { QuestionsTab } from './QuestionsTab';
@@ -36,9 +35,8 @@ function ReportBody({ test, tab }: { test: Test; tab: Tab }): ReactNode {
 export function TestReportScreen({ route }: ScreenProps<'TestReport'>): ReactNode {
   const { testId } = route.params;
   const { t } = useTranslation();
-  const { tests } = useServices();
   const [tab, setTab] = useState<Tab>('overview');
-  const testState = useSubscription([testId], () => tests.subscribeToTest(testId));
+  const testState = useTest(testId);
   const test = getLoadedData(testState);
 
   const header = (

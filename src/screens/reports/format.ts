@@ -1,16 +1,11 @@
 import { formatScore } from '@lamplight/domain';
+import { NO_VALUE } from '../../components/performance/formatFigures';
 import type { ColorName } from '../../theme';
-
-const MISSING_VALUE = '—';
 
 const LOW_PERCENTAGE = 40;
 
 export function formatOptionalScore(score: number | null): string {
-  return score === null ? MISSING_VALUE : formatScore(score);
-}
-
-export function formatPercentage(percentage: number): string {
-  return `${formatScore(Math.round(percentage))}%`;
+  return score === null ? NO_VALUE : formatScore(score);
 }
 
 export function getPercentageColor(percentage: number): ColorName {

@@ -1,7 +1,6 @@
 import type { QuestionReport, Test } from '@lamplight/domain';
 import { combineLoadStates, mapLoadState, type LoadState } from '../../hooks/loadState';
-import { useServices } from '../../hooks/useAppScope';
-import { useSubscription } from '../../hooks/useSubscription';
+import { useTest } from '../tests/shared/useTestAttempt';
 import { useTestAnalysis } from './useTestAnalysis';
 
 export interface QuestionInTest {
@@ -15,9 +14,8 @@ export function useQuestionReport(
   testId: string,
   questionId: string,
 ): LoadState<QuestionInTest | null> {
-  const { tests } = useServices();
   const state = combineLoadStates({
-    test: useSubscription([testId], () => tests.subscribeToTest(testId)),
+    test: useTest(testId),
     analysis: useTestAnalysis(testId),
   });
 
