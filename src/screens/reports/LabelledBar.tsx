@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column, ProgressBar, Row, Text } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
+import { formatPercentage } from '../../i18n/formatFigures';
 import type { ColorName } from '../../theme';
 
 interface LabelledBarProps {

@@ -2,7 +2,7 @@ import { formatScore, hasDoubtfulKey, type QuestionReport } from '@lamplight/dom
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, ProgressBar, Row, Text } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
+import { formatPercentage } from '../../i18n/formatFigures';
 import { formatOptionLetters } from '../../components/questions';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { DoubtfulKeyBadge } from './DoubtfulKeyCard';

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Divider, Row, StatRow, Text } from '../../components';
-import { formatPercentage } from '../../components/performance/formatFigures';
+import { formatPercentage } from '../../i18n/formatFigures';
 
 const TONE_BY_RATING = {
   good: 'success',

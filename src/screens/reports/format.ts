@@ -1,5 +1,5 @@
 import { formatScore } from '@lamplight/domain';
-import { NO_VALUE } from '../../components/performance/formatFigures';
+import { NO_VALUE } from '../../i18n/formatFigures';
 import type { ColorName } from '../../theme';
 
 const LOW_PERCENTAGE = 40;
