@@ -1,0 +1,16 @@
+import { startClass } from '../support/classFactory';
+import { expect, test } from '../support/e2e';
+import { createLinkedParent } from '../support/parentFactory';
+import { pressButton } from './pages/account';
+import { getVisibleText } from './pages/classes';
+
+test('shows a parent the class that their ward missed', async ({ backend, openDevice }) => {
+  const classroom = await backend.createClassroom();
+  const { parent } = await createLinkedParent(backend, [classroom.student]);
+  const { id } = await startClass(backend, classroom);
+  await backend.invokeAs(classroom.teacher, 'endSession', { sessionId: id });
+
+  const { page } = await openDevice(parent);
+  await pressButton(page, /^Class attendance/);
+  await expect(getVisibleText(page, /Didn't join$/)).toBeVisible();
+});
