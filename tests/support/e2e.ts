@@ -8,7 +8,7 @@ import { readStackAddress } from '../../dev/stack/environment';
 import { fetchLastSms } from '../../dev/fakes/sms/client';
 import { waitUntil } from '../../dev/waitUntil';
 import { createStackBackend, type Backend } from './backend';
-import { createDevice, type Device } from './browser/device';
+import { createDevice, releaseListeners, type Device } from './browser/device';
 
 export { expect, waitUntil, type Device };
 
@@ -47,6 +47,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
       return device;
     });
 
+    await Promise.all(contexts.flatMap(context => context.pages()).map(releaseListeners));
     await Promise.all(contexts.map(context => context.close()));
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },

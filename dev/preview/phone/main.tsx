@@ -1,4 +1,5 @@
 import { browserLocalPersistence, signOut } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../src/App';
 import { createFirebaseServices } from '../../../src/services/firebase';
@@ -35,6 +36,8 @@ window.switchUser = async userId => {
     await signInAsUser(firebaseClient, userId);
   }
 };
+
+window.disconnectDatabase = () => disableNetwork(firebaseClient.firestore);
 
 createRoot(document.getElementById('root')!).render(
   <>

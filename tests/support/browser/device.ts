@@ -29,6 +29,11 @@ function setVisibilityState(value: string): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
+/** The emulator keeps a closed page's listeners, and runs each again after every later write. */
+export async function releaseListeners(page: Page): Promise<void> {
+  await page.evaluate(() => window.disconnectDatabase?.());
+}
+
 /** Returns a device whose app has not started yet. */
 export async function createDevice(context: BrowserContext, previewUrl: string): Promise<Device> {
   const page = await context.newPage();
@@ -45,9 +50,11 @@ export async function createDevice(context: BrowserContext, previewUrl: string):
       await page.evaluate(switchOffline, false);
     },
     async closeApp() {
+      await releaseListeners(page);
       await page.goto(`${previewUrl}closed.html`);
     },
     async restartApp() {
+      await releaseListeners(page);
       await page.goto(`${previewUrl}phone.html`);
     },
     setAppState: appState =>
