@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { listPushTokens } from '../../functions/src/notifications/pushTokens';
+import { getPushTokens } from '../../functions/src/notifications/pushTokens';
 import type { Backend } from '../support/backend';
 import { expect, test, waitUntil } from '../support/e2e';
 import type { Classroom } from '../support/factories';
@@ -18,7 +18,7 @@ function announce(backend: Backend, { teacher, batch }: Classroom, title: string
 }
 
 async function countTokens({ firestore }: Backend, user: { id: string }): Promise<number> {
-  return (await listPushTokens(firestore, [user.id])).length;
+  return (await getPushTokens(firestore, [user.id])).get(user.id)?.length ?? 0;
 }
 
 async function turnOnAlerts(backend: Backend, page: Page, user: { id: string }): Promise<void> {

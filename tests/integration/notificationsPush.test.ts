@@ -1,7 +1,7 @@
 import type { NotificationEvent, UserProfile } from '@lamplight/domain';
 import { deliverEvent } from '../../functions/src/notifications/deliverEvent';
 import { unconfiguredPushSender } from '../../functions/src/notifications/pushSender';
-import { listPushTokens, MAX_USER_TOKEN_COUNT } from '../../functions/src/notifications/pushTokens';
+import { getPushTokens, MAX_USER_TOKEN_COUNT } from '../../functions/src/notifications/pushTokens';
 import { setUpBackend } from '../support/integration';
 import { enqueueEvent, listFeed } from '../support/messaging';
 
@@ -34,7 +34,7 @@ function getSentTokens() {
 }
 
 async function listTokens(user: UserProfile) {
-  return (await listPushTokens(backend.firestore, [user.id])).map(({ token }) => token).sort();
+  return (await getPushTokens(backend.firestore, [user.id])).get(user.id) ?? [];
 }
 
 describe('push messages', () => {
@@ -138,7 +138,6 @@ describe('push tokens', () => {
     const student = await createStudentWithToken('oldest');
 
     for (let index = 0; index < MAX_USER_TOKEN_COUNT; index += 1) {
-      backend.clock.advance(1);
       await backend.invokeAs(student, 'registerPushToken', { token: `device-${index}` });
     }
 

@@ -4,7 +4,8 @@ import type { CallableContracts } from '../callableContract';
 import { documentIdSchema } from '../validation';
 import { announcementSchema } from './announcements';
 
-const MAX_PUSH_TOKEN_LENGTH = 4096;
+/** Firestore indexes only the first 1,500 bytes of a value, and tokens are queried. */
+const MAX_PUSH_TOKEN_LENGTH = 1024;
 
 const pushTokenSchema = z.object({ token: z.string().min(1).max(MAX_PUSH_TOKEN_LENGTH) });
 

@@ -1,8 +1,6 @@
 import { Filter } from 'firebase-admin/firestore';
 import { eraseChatData } from '../chat/eraseChatData';
-import { listDocuments } from '../common/documents';
 import type { Dependencies } from '../dependencies';
-import type { PendingEvent } from './buildFeedItem';
 import { deliverEvent } from './deliverEvent';
 import { deleteMatches, updateMatches } from './queryWrites';
 
@@ -19,14 +17,10 @@ export async function eraseMessagingData(
   const { firestore } = dependencies;
   await eraseChatData(dependencies, userId);
 
-  // Delivery deletes an event and skips blocked users, while its other recipients lose nothing.
-  const pendingEvents = await listDocuments<PendingEvent>(
-    firestore.collection('notificationEvents'),
-  );
-  for (const event of pendingEvents) {
-    if (JSON.stringify(event).includes(userId)) {
-      await deliverEvent(dependencies, event.id);
-    }
+  // Delivery skips blocked users and deletes the event, which also stops a run that resolved its
+  // audience before the block. The other recipients lose nothing.
+  for (const { id } of await firestore.collection('notificationEvents').listDocuments()) {
+    await deliverEvent(dependencies, id);
   }
 
   await deleteMatches(
@@ -34,7 +28,7 @@ export async function eraseMessagingData(
       .collection('notifications')
       .where(Filter.or(...USER_FIELDS.map(field => Filter.where(field, '==', userId)))),
   );
-  await deleteMatches(firestore.collection('pushTokens').where('userId', '==', userId));
+  await firestore.doc(`pushTokens/${userId}`).delete();
   await updateMatches(firestore.collection('announcements').where('authorId', '==', userId), {
     authorId: null,
     authorName: null,

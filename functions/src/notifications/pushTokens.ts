@@ -1,59 +1,61 @@
-import { createHash } from 'node:crypto';
-import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from '@lamplight/domain';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { findDocument, listDocuments } from '../common/documents';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { findDocument, listDocumentsByReference } from '../common/documents';
 import type { CallableHandler } from '../common/types';
-import { writeInBatches } from '../common/writeInBatches';
 
 export const MAX_USER_TOKEN_COUNT = 10;
 
-/** `pushTokens/{sha256(token)}`. The token is the key, so it belongs to one user at a time. */
-export interface PushToken {
-  userId: string;
-  token: string;
-  registeredAt: number;
+/** `pushTokens/{userId}` */
+interface UserTokens {
+  id: string;
+  /** The most recently registered is last. */
+  tokens: string[];
 }
 
-export function getTokenReference(firestore: Firestore, token: string): DocumentReference {
-  return firestore.doc(`pushTokens/${createHash('sha256').update(token).digest('hex')}`);
-}
-
-export async function listPushTokens(
+/** Returns each user's tokens, keyed by user ID. */
+export async function getPushTokens(
   firestore: Firestore,
   userIds: string[],
-): Promise<PushToken[]> {
-  const results = await Promise.all(
-    splitIntoChunks(userIds, MAX_FILTER_VALUE_COUNT).map(chunk =>
-      listDocuments<PushToken>(firestore.collection('pushTokens').where('userId', 'in', chunk)),
-    ),
+): Promise<Map<string, string[]>> {
+  const documents = await listDocumentsByReference<UserTokens>(
+    firestore,
+    userIds.map(userId => firestore.doc(`pushTokens/${userId}`)),
   );
-  return results.flat();
+  return new Map(documents.map(({ id, tokens }) => [id, tokens]));
 }
 
-export const registerPushToken: CallableHandler<'registerPushToken'> = async (
-  { firestore, caller, getCurrentTime },
-  { token },
-) => {
-  const pushToken: PushToken = { userId: caller.id, token, registeredAt: getCurrentTime() };
-  await getTokenReference(firestore, token).set(pushToken);
+export function removePushToken(
+  firestore: Firestore,
+  userId: string,
+  token: string,
+): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const reference = firestore.doc(`pushTokens/${userId}`);
+    if ((await transaction.get(reference)).exists) {
+      transaction.update(reference, { tokens: FieldValue.arrayRemove(token) });
+    }
+  });
+}
 
-  const userTokens = await listPushTokens(firestore, [caller.id]);
-  const oldestTokens = userTokens
-    .sort((left, right) => right.registeredAt - left.registeredAt)
-    .slice(MAX_USER_TOKEN_COUNT);
-  await writeInBatches(firestore, oldestTokens, (writeBatch, oldToken) =>
-    writeBatch.delete(getTokenReference(firestore, oldToken.token)),
-  );
-};
-
-export const unregisterPushToken: CallableHandler<'unregisterPushToken'> = (
+/** Takes the token from its previous user, so that a shared phone serves one user at a time. */
+export const registerPushToken: CallableHandler<'registerPushToken'> = (
   { firestore, caller },
   { token },
 ) =>
   firestore.runTransaction(async transaction => {
-    const reference = getTokenReference(firestore, token);
-    const pushToken = await findDocument<PushToken>(reference, transaction);
-    if (pushToken?.userId === caller.id) {
-      transaction.delete(reference);
+    const reference = firestore.doc(`pushTokens/${caller.id}`);
+    const stored = await findDocument<UserTokens>(reference, transaction);
+    const holders = await transaction.get(
+      firestore.collection('pushTokens').where('tokens', 'array-contains', token),
+    );
+
+    for (const { ref } of holders.docs.filter(holder => holder.id !== caller.id)) {
+      transaction.update(ref, { tokens: FieldValue.arrayRemove(token) });
     }
+    const otherTokens = (stored?.tokens ?? []).filter(storedToken => storedToken !== token);
+    transaction.set(reference, { tokens: [...otherTokens, token].slice(-MAX_USER_TOKEN_COUNT) });
   });
+
+export const unregisterPushToken: CallableHandler<'unregisterPushToken'> = (
+  { firestore, caller },
+  { token },
+) => removePushToken(firestore, caller.id, token);

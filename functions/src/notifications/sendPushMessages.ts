@@ -1,8 +1,7 @@
-import { groupByKey, isPushAllowed } from '@lamplight/domain';
-import { writeInBatches } from '../common/writeInBatches';
+import { isPushAllowed } from '@lamplight/domain';
 import type { Dependencies } from '../dependencies';
 import type { Delivery } from './deliverEvent';
-import { getTokenReference, listPushTokens } from './pushTokens';
+import { getPushTokens, removePushToken } from './pushTokens';
 
 /** Sends each item to its user's devices, unless the user has muted its category. */
 export async function sendPushMessages(
@@ -11,23 +10,16 @@ export async function sendPushMessages(
 ): Promise<void> {
   const allowedDeliveries = deliveries.filter(({ user, item }) => isPushAllowed(user, item.kind));
   const userIds = new Set(allowedDeliveries.map(({ user }) => user.id));
-  const tokensByUserId = groupByKey(
-    await listPushTokens(firestore, [...userIds]),
-    pushToken => pushToken.userId,
-  );
+  const tokensByUserId = await getPushTokens(firestore, [...userIds]);
   const messages = allowedDeliveries.flatMap(({ user, item }) =>
-    (tokensByUserId.get(user.id) ?? []).map(({ token }) => ({
-      token,
-      item,
-      language: user.language,
-    })),
+    (tokensByUserId.get(user.id) ?? []).map(token => ({ token, item, language: user.language })),
   );
   if (messages.length === 0) {
     return;
   }
 
   const { invalidTokens } = await pushSender.sendMessages(messages);
-  await writeInBatches(firestore, invalidTokens, (writeBatch, token) =>
-    writeBatch.delete(getTokenReference(firestore, token)),
-  );
+  for (const { token, item } of messages.filter(message => invalidTokens.includes(message.token))) {
+    await removePushToken(firestore, item.userId, token);
+  }
 }

@@ -39,7 +39,14 @@ export function MessageBubble({ entry }: { entry: TimelineEntry }): ReactNode {
           <Badge label={formatDay(sentAt)} />
         </Row>
       )}
-      <Column gap="xs" style={[styles.bubble, isOwn ? styles.own : styles.partner]}>
+      <Column
+        gap="xs"
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.partner,
+          status === 'failed' && styles.failed,
+        ]}
+      >
         <Text selectable>{text}</Text>
         <Row justify="flex-end">
           <Text variant="caption" color="textSecondary">
@@ -69,6 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.accentTint,
     backgroundColor: colors.accentTint,
   },
+  failed: { borderColor: colors.error, backgroundColor: colors.errorTint },
   partner: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: spacing.xs,

@@ -7,12 +7,7 @@ import { ConversationRow } from './ConversationRow';
 import { useConversations } from './useConversations';
 
 /** The teachers of a ward's batches, each with their latest message. */
-export function WardTeacherRows({
-  batchIds,
-}: {
-  studentId?: string;
-  batchIds: string[];
-}): ReactNode {
+export function WardTeacherRows({ batchIds }: { batchIds: string[] }): ReactNode {
   const { t } = useTranslation();
   const state = mapLoadState(useConversations().state, conversations =>
     conversations.filter(({ batches }) => batches.some(batch => batchIds.includes(batch.id))),

@@ -94,7 +94,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     >
       <ItemList
         {...feed}
-        header={<PushInvitation />}
+        header={feed.state.status === 'content' && <PushInvitation />}
         renderItem={(item, index) => <FeedRow item={item} newerItem={items[index - 1]} />}
         empty={{
           icon: filter === 'all' ? Bell : CheckCheck,

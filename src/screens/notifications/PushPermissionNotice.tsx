@@ -48,7 +48,6 @@ export function PushPermissionNotice(): ReactNode {
   if (status === 'denied') {
     return (
       <Notice
-        tone="accent"
         icon={BellOff}
         title={t('notifications.denied.title')}
         message={t('notifications.denied.message')}
