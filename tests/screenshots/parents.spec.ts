@@ -43,6 +43,7 @@ test('links', async ({ backend, openDevice, t }) => {
   await pressButton(page, /^Nila Raman/);
   await pressButton(page, t('parents.links.issue'));
   await expect(page.getByText(/^\w{4} \w{4}$/).last()).toBeVisible();
+  await page.getByRole('button', { name: t('parents.links.issue') }).scrollIntoViewIfNeeded();
   await capture(page, 'links');
   await pressButton(page, t('parents.links.unlinkLabel', { name: 'Latha Raman' }));
   await capture(page, 'unlink');

@@ -20,6 +20,8 @@ import { createUniqueId } from './testProject';
 const TOTAL_MARKS = 100;
 /** Keeps 200 tests after the default enrolment date. */
 const TEST_INTERVAL_MS = 10 * HOUR_MS;
+/** Keeps a commit for 3,000 students under the request size limit. */
+const TESTS_PER_COMMIT = 25;
 const MISSED_TEST_INTERVAL = 37;
 
 interface Student {
@@ -47,6 +49,7 @@ export async function storeScoreHistory(
     scoreUnits: toScoreUnits(score),
   });
 
+  let writeBatch = firestore.batch();
   for (let index = 0; index < testCount; index += 1) {
     const score = Math.round((index / testCount) * 80) + random.getInteger(-12, -2);
     const isMissed = (index + 1) % MISSED_TEST_INTERVAL === 0;
@@ -71,7 +74,7 @@ export async function storeScoreHistory(
       studentIds: competitors.map(competitor => competitor.studentId),
       scoreUnits: competitors.map(competitor => competitor.scoreUnits),
     };
-    const writeBatch = firestore.batch().set(firestore.doc(`testScores/${test.id}`), scores);
+    writeBatch.set(firestore.doc(`testScores/${test.id}`), scores);
 
     const ownRank = rankAttempts(
       competitors.map(({ studentId, scoreUnits }) => ({ id: studentId, scoreUnits })),
@@ -93,7 +96,11 @@ export async function storeScoreHistory(
         percentile: ownRank.percentile,
       });
     }
-    await writeBatch.commit();
+    if ((index + 1) % TESTS_PER_COMMIT === 0) {
+      await writeBatch.commit();
+      writeBatch = firestore.batch();
+    }
   }
+  await writeBatch.commit();
   await rebuildStandings(firestore, batchId, []);
 }

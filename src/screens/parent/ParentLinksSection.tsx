@@ -133,10 +133,7 @@ export function ParentLinksSection({ studentId, studentName }: ParentLinksSectio
   const { t } = useTranslation();
   const { callFunction, parentLinks } = useServices();
   const state = useSubscription([studentId], () => parentLinks.subscribeToStudentLinks(studentId));
-  const issueCode = useAction(async () => {
-    const { code } = await callFunction('issueLinkCode', { studentId });
-    showToast(t('parents.links.issued', { code: formatLinkCode(code) }));
-  });
+  const issueCode = useAction(() => callFunction('issueLinkCode', { studentId }));
 
   return (
     <>

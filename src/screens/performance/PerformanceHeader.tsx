@@ -25,7 +25,9 @@ export function PerformanceHeader({
 }: PerformanceHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
-  const batches = getLoadedData(useBatches([...batchIds].sort())) ?? [];
+  const loadedBatches = getLoadedData(useBatches(batchIds)) ?? [];
+  // The order of batchIds puts the default batch first, where it is in view.
+  const batches = batchIds.flatMap(id => loadedBatches.find(batch => batch.id === id) ?? []);
 
   return (
     <>

@@ -89,6 +89,13 @@ it.each([
   expect(screen.getByRole('img', { name: `Score chart, ${testCount} tests` })).toBeOnTheScreen();
 });
 
+it('keeps the metric when the range changes', async () => {
+  await renderScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Rank' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Last 5' }));
+  expect(screen.getByRole('img', { name: 'Rank chart, 5 tests' })).toBeOnTheScreen();
+});
+
 it('charts the batch that the switcher selects', async () => {
   await renderScreen({}, { batchIds: ['morning', 'evening'] });
   fireEvent.press(screen.getByRole('radio', { name: 'evening' }));

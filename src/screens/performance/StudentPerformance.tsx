@@ -1,16 +1,8 @@
 import type { Leaderboard } from '@lamplight/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  ItemList,
-  PillGroup,
-  SectionHeader,
-  StatRow,
-  type EmptyStateProps,
-} from '../../components';
+import { Card, ItemList, SectionHeader, StatRow, type EmptyStateProps } from '../../components';
 import { ChartSkeleton } from '../../components/performance/skeletons';
-import { METRICS, TimelineChart, type Metric } from '../../components/performance/TimelineChart';
 import { getLoadedData, mapLoadState } from '../../hooks/loadState';
 import { useAttendancePercentage } from '../../hooks/useAttendancePercentage';
 import { formatPercentage, NO_VALUE } from '../../i18n/formatFigures';
@@ -19,6 +11,7 @@ import { HistoryRow } from './HistoryRow';
 import { LeaderboardPreview } from './LeaderboardPreview';
 import { DEFAULT_RANGE, RangePills } from './RangePills';
 import { SubjectSections } from './SubjectSections';
+import { TrendCard } from './TrendCard';
 import { useTimeline, type StudentBatch } from './usePerformance';
 import { useStudentView } from './useStudentView';
 
@@ -57,7 +50,6 @@ export function StudentPerformance({
 }: StudentPerformanceProps): ReactNode {
   const { t } = useTranslation();
   const { isOwn, lineLabel, openResult } = useStudentView(enrolment);
-  const [metric, setMetric] = useState<Metric>('score');
   const [range, setRange] = useState(DEFAULT_RANGE);
 
   const state = useTimeline(enrolment, leaderboard.tests, range);
@@ -76,23 +68,14 @@ export function StudentPerformance({
       {timeline?.length !== 0 && (
         <RangePills testCount={leaderboard.tests.length} range={range} onChange={setRange} />
       )}
+      <TrendCard
+        timeline={timeline}
+        range={range}
+        lineLabel={lineLabel}
+        onOpenResult={openResult}
+      />
       {timeline !== undefined && timeline.length > 0 && (
         <>
-          <Card gap="sm">
-            <PillGroup
-              layout="wrap"
-              options={METRICS.map(value => ({ value, label: t(`performance.metrics.${value}`) }))}
-              value={metric}
-              onChange={setMetric}
-            />
-            <TimelineChart
-              key={range}
-              timeline={timeline}
-              metric={metric}
-              lineLabel={lineLabel}
-              onOpenResult={openResult}
-            />
-          </Card>
           <Highlights enrolment={enrolment} studentRank={studentRank} tests={leaderboard.tests} />
           <SubjectSections timeline={timeline} canPractise={isOwn} onOpenResult={openResult} />
           <LeaderboardPreview
