@@ -41,7 +41,7 @@ const KeyRow = memo(function KeyRow({ question, number, editor }: KeyRowProps): 
         <Text variant="label">{number}. </Text>
         {question.text}
       </Text>
-      <Row gap="none" role="radiogroup">
+      <Row gap="none" wrap role="radiogroup">
         {question.options.map((option, correctIndex) => (
           <OptionLetterButton
             key={correctIndex}
@@ -60,7 +60,7 @@ const KeyRow = memo(function KeyRow({ question, number, editor }: KeyRowProps): 
           color={chosenOption === undefined ? 'textSecondary' : 'success'}
           numberOfLines={2}
           fill
-          style={styles.text}
+          style={[styles.text, styles.chosenOption]}
         >
           {chosenOption ?? t('authoring.keys.notSet')}
         </Text>
@@ -155,4 +155,6 @@ export function KeyGridScreen({ route }: ScreenProps<'KeyGrid'>): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   text: { paddingHorizontal: spacing.xs },
+  // Moves under the letters when five or six of them fill a narrow screen.
+  chosenOption: { minWidth: 88 },
 });

@@ -10,13 +10,12 @@ import {
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
   ChoiceRow,
   Column,
   Field,
-  Pill,
+  PillGroup,
   Row,
   RowGroup,
   ScrollContent,
@@ -29,7 +28,6 @@ import { useBatches } from '../../../hooks/useBatches';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { LocalDraft } from '../../../store/drafts/draftStore';
-import { spacing } from '../../../theme';
 import { CountField, MarksField } from '../numberFields';
 import { useDraftEditor } from '../useDrafts';
 import { useFieldErrors } from '../useProblemText';
@@ -59,6 +57,13 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
       code => showsOmissions || !OMISSION_CODES.includes(code),
     ),
   );
+
+  function selectPreset(presetId: string): void {
+    const preset = EXAM_PRESETS.find(({ id }) => id === presetId);
+    if (preset) {
+      editor.editContent(current => applyPreset(current, preset));
+    }
+  }
 
   return (
     <ScrollContent>
@@ -93,16 +98,15 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
             : t('authoring.settings.presetHint')
         }
       >
-        <Row wrap gap="none" style={styles.presets}>
-          {EXAM_PRESETS.map(preset => (
-            <Pill
-              key={preset.id}
-              label={t(`authoring.presets.${preset.id}`)}
-              isSelected={preset === matchingPreset}
-              onPress={() => editor.editContent(current => applyPreset(current, preset))}
-            />
-          ))}
-        </Row>
+        <PillGroup
+          layout="wrap"
+          options={EXAM_PRESETS.map(({ id }) => ({
+            value: id,
+            label: t(`authoring.presets.${id}`),
+          }))}
+          value={matchingPreset?.id ?? null}
+          onChange={selectPreset}
+        />
       </Field>
       <Row gap="md" align="flex-start">
         {!hasSections && (
@@ -160,5 +164,3 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({ presets: { columnGap: spacing.sm } });
