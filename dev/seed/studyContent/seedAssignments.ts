@@ -20,9 +20,11 @@ type Sample = (typeof samples)[number];
 
 const DUE_TIME_OF_DAY_MS = 21 * HOUR_MS;
 const WORKING_PERIOD_MS = 6 * DAY_MS;
+const SUBMISSION_INTERVAL_MS = 50 * MINUTE_MS;
+const LATE_SUBMISSION_COUNT = 3;
 const TEST_LOGIN_IDS: string[] = Object.values(TEST_LOGINS).map(({ id }) => id);
 
-/** In order of submission. The test logins come last, so that theirs are graded last. */
+/** In order of submission. The test logins are the last to submit on time. */
 async function pickSubmitters(
   { firestore, random }: SeedContext,
   sample: Sample,
@@ -33,10 +35,11 @@ async function pickSubmitters(
   );
   const testLogins = roster.filter(({ studentId }) => TEST_LOGIN_IDS.includes(studentId));
   const classmates = random.shuffleItems(roster.filter(entry => !testLogins.includes(entry)));
-  return [
-    ...classmates.slice(0, Math.round(classmates.length * sample.submittedFraction)),
-    ...(sample.hasTestLoginSubmission ? testLogins : []),
-  ];
+  const submitters = classmates.slice(0, Math.round(classmates.length * sample.submittedFraction));
+  if (sample.hasTestLoginSubmission) {
+    submitters.splice(-LATE_SUBMISSION_COUNT, 0, ...testLogins);
+  }
+  return submitters;
 }
 
 async function seedAssignment(context: SeedContext, sample: Sample): Promise<void> {
@@ -52,7 +55,10 @@ async function seedAssignment(context: SeedContext, sample: Sample): Promise<voi
 
   const pageImages = sample.pages.map(lines => drawNotebookPage(lines));
   const submitters = await pickSubmitters(context, sample, batchId);
-  const lastSubmittedAt = Math.min(now - HOUR_MS, dueAt + 2 * HOUR_MS);
+  const lastSubmittedAt = Math.min(
+    now - HOUR_MS,
+    dueAt + LATE_SUBMISSION_COUNT * SUBMISSION_INTERVAL_MS,
+  );
   clock.setTime(Math.min(now - 30 * MINUTE_MS, dueAt + 2 * DAY_MS));
 
   await Promise.all(
@@ -60,7 +66,8 @@ async function seedAssignment(context: SeedContext, sample: Sample): Promise<voi
       const marks = random.getInteger(Math.ceil(maxMarks * 0.6), maxMarks - 1);
       const submissionId = getSubmissionId(assignmentId, studentId);
       const revisionId = `${assignmentId}-${index}`;
-      const submittedAt = lastSubmittedAt - (submitters.length - 1 - index) * 50 * MINUTE_MS;
+      const submittedAt =
+        lastSubmittedAt - (submitters.length - 1 - index) * SUBMISSION_INTERVAL_MS;
       const pageUrls = await Promise.all(
         pageImages.map((image, pageIndex) =>
           storeFile(`users/${studentId}/submissions/${revisionId}/${pageIndex}.jpg`, image),

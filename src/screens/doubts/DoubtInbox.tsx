@@ -51,6 +51,7 @@ export function DoubtInbox(): ReactNode {
       empty={empty}
       header={
         <>
+          {/* Only the group's scrolling row is used: each pill opens its own sheet. */}
           <PillGroup options={[]} value={null} onChange={() => undefined}>
             <FilterPill
               title={t('doubts.inbox.status')}

@@ -58,7 +58,11 @@ export function DoubtsScreen(): ReactNode {
   const getCount = (name: DoubtStatus): number => getLoadedData(pages[name].state)?.length ?? 0;
   const emptyName = DOUBT_STATUSES.some(name => getCount(name) > 0) ? status : 'none';
   const isEmpty = getLoadedData(state)?.length === 0;
-  const askDoubt = (): void => navigate('NewDoubt');
+
+  function askDoubt(): void {
+    setStatus('open');
+    navigate('NewDoubt');
+  }
 
   function getPillLabel(name: DoubtStatus): string {
     const label = t(`doubts.statuses.${name}`);

@@ -1,11 +1,12 @@
 import type { Doubt } from '@lamplight/domain';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   Badge,
   Card,
+  Divider,
   Row,
   Screen,
   ScreenHeader,
@@ -17,9 +18,11 @@ import { LoadedScreen } from '../../../components/study/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOfflineCopy } from '../../../hooks/useOfflineCopy';
+import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
+import { doubtReplySender } from '../../../store/outbox/studySenders';
 import { TestQuestion } from '../TestQuestion';
 import { DoubtResolution } from './DoubtResolution';
 import { ReplyComposer } from './ReplyComposer';
@@ -46,6 +49,7 @@ function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
           style={styles.photo}
         />
       )}
+      {doubt.question && doubt.text !== '' && <Divider />}
       {doubt.text !== '' && <Text selectable>{doubt.text}</Text>}
     </Card>
   );
@@ -54,8 +58,16 @@ function QuestionCard({ doubt }: { doubt: Doubt }): ReactNode {
 function DoubtThread({ doubt }: { doubt: Doubt }): ReactNode {
   const { t } = useTranslation();
   const isOwn = doubt.studentId === useProfile().id;
+  const hasUnsentReply = useOutboxItems(doubtReplySender, doubt.id).length > 0;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const subject = t(`doubts.subjects.${doubt.subject}`);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function scrollToEnd(): void {
     // The new reply has no layout until the next frame.
@@ -77,7 +89,7 @@ function DoubtThread({ doubt }: { doubt: Doubt }): ReactNode {
       <ScrollContent ref={scrollViewRef}>
         <QuestionCard doubt={doubt} />
         <ReplyList doubt={doubt} onLastReplyChange={scrollToEnd} />
-        {isOwn && <DoubtResolution doubt={doubt} />}
+        {isOwn && !hasUnsentReply && <DoubtResolution doubt={doubt} />}
       </ScrollContent>
     </Screen>
   );

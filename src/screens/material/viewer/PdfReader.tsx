@@ -71,6 +71,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.onFeatureSecondary,
     backgroundColor: colors.feature,
   },
 }));
