@@ -16,7 +16,7 @@ runCommand(async () => {
   await runProcess(['jest', '--maxWorkers=2', '--selectProjects', 'unit', 'component']);
 
   // Seeding is itself a check: it runs most handlers, and `npm run dev` depends on it.
-  await startThrowawayStack(readStackAddress(), { shouldSeed: true, heapMb: 1536 });
+  await startThrowawayStack(readStackAddress(), { shouldSeed: true });
   await runProcess(['jest', '--maxWorkers=2', '--selectProjects', 'rules', 'integration']);
   await runProcess(['playwright', 'test']);
 });

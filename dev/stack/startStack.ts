@@ -16,7 +16,9 @@ import { getScriptCommand, runProcess, startService } from './processes';
 
 const DEV_SERVER_SCRIPT = 'dev/server/index.ts';
 const DEV_SERVER_TIMEOUT_MS = 120_000;
-const DEFAULT_HEAP_MB = 640;
+const DEV_HEAP_MB = 640;
+/** Fits a benchmark's data. */
+const THROWAWAY_HEAP_MB = 3072;
 /** Places a throwaway stack beside the development stack of the same LAMPLIGHT_PORT_OFFSET. */
 const THROWAWAY_PORT_OFFSET = 20;
 
@@ -25,7 +27,6 @@ interface StackOptions {
   isPersistent: boolean;
   shouldReset: boolean;
   shouldSeed: boolean;
-  heapMb?: number;
 }
 
 async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {
@@ -67,7 +68,7 @@ async function startDevServer(address: StackAddress, shouldWatch: boolean): Prom
 /** Starts the emulators and the dev server. They stop when the command exits. */
 export async function startStack(
   address: StackAddress,
-  { isPersistent, shouldReset, shouldSeed, heapMb = DEFAULT_HEAP_MB }: StackOptions,
+  { isPersistent, shouldReset, shouldSeed }: StackOptions,
 ): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsFree(address, [
@@ -91,7 +92,10 @@ export async function startStack(
   console.log('Starting the emulators...');
   watchFragments();
   await buildFunctions(functionsDirectory, isPersistent);
-  await startEmulators(address, { isPersistent, heapMb });
+  await startEmulators(address, {
+    isPersistent,
+    heapMb: isPersistent ? DEV_HEAP_MB : THROWAWAY_HEAP_MB,
+  });
 
   if (isEmpty && shouldSeed) {
     await seedStack(address, isPersistent);
@@ -108,7 +112,7 @@ export async function startStack(
 /** Starts a stack with its own ports and no saved data, and points child processes at it. */
 export async function startThrowawayStack(
   baseAddress: StackAddress,
-  options: Pick<StackOptions, 'shouldSeed' | 'heapMb'>,
+  options: Pick<StackOptions, 'shouldSeed'>,
 ): Promise<void> {
   const address = { ...baseAddress, portOffset: baseAddress.portOffset + THROWAWAY_PORT_OFFSET };
   Object.assign(process.env, getStackEnvironment(address));
