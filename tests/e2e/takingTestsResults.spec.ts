@@ -15,6 +15,7 @@ import {
   expectScore,
   getButton,
   getOption,
+  getVisibleText,
   openResult,
   openTestsTab,
   startTest,
@@ -151,4 +152,19 @@ test('a missed test leads to practice with all of its questions', async ({
   await getButton(page, `Practise: ${exam.title}`).click();
 
   await expect(page.getByRole('heading', { name: 'Question 1 of 3' })).toBeVisible();
+});
+
+test('"Ask a doubt" in Review carries the question to the form', async ({
+  backend,
+  openDevice,
+}) => {
+  const { student, exam } = await createSubmittedTest(backend);
+  const { page } = await openDevice(student);
+  await openResult(page, exam.title);
+  await getButton(page, 'Review answers').click();
+
+  await getButton(page, 'Ask a doubt').click();
+
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeHidden();
+  await expect(getVisibleText(page, 'Question text 1')).toBeVisible();
 });
