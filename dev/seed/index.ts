@@ -1,7 +1,6 @@
 import type { Dependencies } from '../../functions/src/dependencies';
 import { createClock } from '../clock';
 import { createDirectInvoker } from '../directInvoker';
-import { CommandError } from '../stack/lifecycle';
 import { seedAccounts } from './accounts';
 import { seedParents } from './parents';
 import { seedTests } from './tests';
@@ -30,10 +29,8 @@ const SEED_STEPS = [
   seedDeletion,
 ];
 
-/** Runs every step, also after one has failed, and then rejects if any failed. */
 export async function seedDatabase(baseDependencies: Dependencies): Promise<void> {
   const now = Date.now();
-  const failedStepNames: string[] = [];
   for (const [stepIndex, runStep] of SEED_STEPS.entries()) {
     const clock = createClock(now);
     const dependencies = { ...baseDependencies, getCurrentTime: clock.getTime };
@@ -43,12 +40,6 @@ export async function seedDatabase(baseDependencies: Dependencies): Promise<void
       clock,
       random: createRandomSource(stepIndex),
       invokeAs: createDirectInvoker(dependencies),
-    }).catch(error => {
-      console.error(`${runStep.name} failed:`, error);
-      failedStepNames.push(runStep.name);
     });
-  }
-  if (failedStepNames.length > 0) {
-    throw new CommandError(`Failed seed steps: ${failedStepNames.join(', ')}`);
   }
 }

@@ -3,12 +3,11 @@ import { accountCallables, type AccountResponses } from './accounts/contract';
 import { adminCallables, type AdminResponses } from './admin/contract';
 import { authoringCallables, type AuthoringResponses } from './authoring/contract';
 import { testCallables, type TestResponses } from './tests/contract';
-import { performanceCallables, type PerformanceResponses } from './performance/contract';
 import { classCallables, type ClassResponses } from './classes/contract';
-import { notificationCallables, type NotificationResponses } from './notifications/contract';
-import { studyCallables, type StudyResponses } from './study/contract';
+import { notificationCallables } from './notifications/contract';
+import { studyCallables } from './study/contract';
 import { parentCallables, type ParentResponses } from './parents/contract';
-import { chatCallables, type ChatResponses } from './chat/contract';
+import { chatCallables } from './chat/contract';
 import { feeCallables, type FeeResponses } from './fees/contract';
 import { deletionCallables, type DeletionResponses } from './deletion/contract';
 
@@ -20,7 +19,6 @@ export const callableContracts = {
   ...adminCallables,
   ...authoringCallables,
   ...testCallables,
-  ...performanceCallables,
   ...classCallables,
   ...notificationCallables,
   ...studyCallables,
@@ -34,12 +32,8 @@ type CallableResponses = AccountResponses &
   AdminResponses &
   AuthoringResponses &
   TestResponses &
-  PerformanceResponses &
   ClassResponses &
-  NotificationResponses &
-  StudyResponses &
   ParentResponses &
-  ChatResponses &
   FeeResponses &
   DeletionResponses;
 

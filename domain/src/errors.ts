@@ -2,7 +2,6 @@ import type { AccountErrorCode } from './accounts/contract';
 import type { AdminErrorCode } from './admin/contract';
 import type { AuthoringErrorCode } from './authoring/contract';
 import type { TestErrorCode } from './tests/contract';
-import type { PerformanceErrorCode } from './performance/contract';
 import type { ClassErrorCode } from './classes/contract';
 import type { NotificationErrorCode } from './notifications/contract';
 import type { StudyErrorCode } from './study/contract';
@@ -40,7 +39,6 @@ export type ErrorCode =
   | AdminErrorCode
   | AuthoringErrorCode
   | TestErrorCode
-  | PerformanceErrorCode
   | ClassErrorCode
   | NotificationErrorCode
   | StudyErrorCode

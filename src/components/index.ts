@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './ChoiceRow';
 export * from './EmptyState';
+export * from './form/Composer';
 export * from './form/DateTimeField';
 export * from './form/Field';
 export * from './form/FormTextField';

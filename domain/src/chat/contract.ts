@@ -9,6 +9,4 @@ export const chatCallables = {
   },
 } as const satisfies CallableContracts;
 
-export type ChatResponses = Record<never, never>;
-
 export type ChatErrorCode = never;

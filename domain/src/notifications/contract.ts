@@ -20,6 +20,4 @@ export const notificationCallables = {
   },
 } as const satisfies CallableContracts;
 
-export type NotificationResponses = Record<never, never>;
-
 export type NotificationErrorCode = never;

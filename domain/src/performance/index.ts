@@ -1,4 +1,3 @@
-export * from './contract';
 export * from './leaderboard';
 export * from './standings';
 export * from './subjects';

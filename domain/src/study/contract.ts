@@ -93,8 +93,6 @@ export const studyCallables = {
   },
 } as const satisfies CallableContracts;
 
-export type StudyResponses = Record<never, never>;
-
 export type StudyErrorCode =
   | 'due_date_past'
   | 'max_marks_locked'

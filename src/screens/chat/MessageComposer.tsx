@@ -1,10 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@lamplight/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Column, IconButton, Notice, Row, TextField } from '../../components';
+import { Column, Composer, Notice } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useChatRole } from './useChatRole';
 
@@ -31,38 +29,20 @@ export function MessageComposer({ isReadOnly, onSend }: MessageComposerProps): R
       {isReadOnly && <Notice tone="neutral" icon={Lock} message={t(`chat.readOnly.${role}`)} />}
       {/* A draft stays visible when the thread turns read-only, so that it can be copied. */}
       {(!isReadOnly || text !== '') && (
-        <Row align="flex-end">
-          <Column fill>
-            <TextField
-              label={t('chat.composer.label')}
-              isLabelHidden
-              placeholder={t('chat.composer.label')}
-              value={draft}
-              onChangeText={setDraft}
-              error={
-                isTooLong
-                  ? t('chat.composer.tooLong', {
-                      length: text.length,
-                      maxLength: MAX_MESSAGE_LENGTH,
-                    })
-                  : undefined
-              }
-              multiline
-              style={styles.input}
-            />
-          </Column>
-          <IconButton
-            icon={Send}
-            shape="square"
-            tone="primary"
-            accessibilityLabel={t('chat.composer.send')}
-            isDisabled={text === '' || isTooLong || isReadOnly}
-            onPress={sendDraft}
-          />
-        </Row>
+        <Composer
+          label={t('chat.composer.label')}
+          value={draft}
+          onChangeText={setDraft}
+          error={
+            isTooLong
+              ? t('chat.composer.tooLong', { length: text.length, maxLength: MAX_MESSAGE_LENGTH })
+              : undefined
+          }
+          sendLabel={t('chat.composer.send')}
+          canSend={text !== '' && !isTooLong && !isReadOnly}
+          onSend={sendDraft}
+        />
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120 } });

@@ -1,11 +1,9 @@
 import { MAX_DOUBT_TEXT_LENGTH, type Doubt } from '@lamplight/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActionSheet, Column, IconButton, Row, TextField } from '../../../components';
+import { ActionSheet, Column, Composer, IconButton } from '../../../components';
 import { PhotoErrorNotice } from '../../../components/attachments/PhotoErrorNotice';
 import { PhotoList } from '../../../components/attachments/PhotoField';
 import { usePhotoDraft } from '../../../components/attachments/usePhotoDraft';
@@ -38,37 +36,24 @@ export function ReplyComposer({ doubt }: { doubt: Doubt }): ReactNode {
     <Column gap="sm" fill>
       <PhotoErrorNotice draft={photoDraft} />
       <PhotoList draft={photoDraft} />
-      <Row align="flex-end">
-        <Column fill>
-          <TextField
-            label={t('doubts.thread.reply')}
-            isLabelHidden
-            placeholder={t('doubts.thread.reply')}
-            value={text}
-            onChangeText={setText}
-            error={isTooLong ? t('errors.too_long') : undefined}
-            multiline
-            style={styles.input}
-            trailing={
-              <IconButton
-                icon={Camera}
-                shape="plain"
-                accessibilityLabel={t('doubts.thread.addPhoto')}
-                isDisabled={photoDraft.isFull}
-                onPress={() => setIsChoosingSource(true)}
-              />
-            }
+      <Composer
+        label={t('doubts.thread.reply')}
+        value={text}
+        onChangeText={setText}
+        error={isTooLong ? t('errors.too_long') : undefined}
+        trailing={
+          <IconButton
+            icon={Camera}
+            shape="plain"
+            accessibilityLabel={t('doubts.thread.addPhoto')}
+            isDisabled={photoDraft.isFull}
+            onPress={() => setIsChoosingSource(true)}
           />
-        </Column>
-        <IconButton
-          icon={Send}
-          shape="square"
-          tone="primary"
-          accessibilityLabel={t('doubts.thread.send')}
-          isDisabled={!hasContent || isTooLong}
-          onPress={sendReply}
-        />
-      </Row>
+        }
+        sendLabel={t('doubts.thread.send')}
+        canSend={hasContent && !isTooLong}
+        onSend={sendReply}
+      />
       <ActionSheet
         isVisible={isChoosingSource}
         onClose={() => setIsChoosingSource(false)}
@@ -82,5 +67,3 @@ export function ReplyComposer({ doubt }: { doubt: Doubt }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 0, maxHeight: 120 } });
