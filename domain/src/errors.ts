@@ -3,10 +3,8 @@ import type { AdminErrorCode } from './admin/contract';
 import type { AuthoringErrorCode } from './authoring/contract';
 import type { TestErrorCode } from './tests/contract';
 import type { ClassErrorCode } from './classes/contract';
-import type { NotificationErrorCode } from './notifications/contract';
 import type { StudyErrorCode } from './study/contract';
 import type { ParentErrorCode } from './parents/contract';
-import type { ChatErrorCode } from './chat/contract';
 import type { FeeErrorCode } from './fees/contract';
 import type { DeletionErrorCode } from './deletion/contract';
 
@@ -40,10 +38,8 @@ export type ErrorCode =
   | AuthoringErrorCode
   | TestErrorCode
   | ClassErrorCode
-  | NotificationErrorCode
   | StudyErrorCode
   | ParentErrorCode
-  | ChatErrorCode
   | FeeErrorCode
   | DeletionErrorCode;
 

@@ -8,5 +8,3 @@ export const chatCallables = {
     requestSchema: z.object({ threadId: documentIdSchema }),
   },
 } as const satisfies CallableContracts;
-
-export type ChatErrorCode = never;

@@ -19,5 +19,3 @@ export const notificationCallables = {
     requestSchema: z.object({ announcementId: documentIdSchema }),
   },
 } as const satisfies CallableContracts;
-
-export type NotificationErrorCode = never;

@@ -5,7 +5,7 @@ import { PillGroup, Screen, ScreenHeader, StateView, wrapInScrollContent } from 
 import { getLoadedData } from '../../hooks/loadState';
 import type { ScreenProps } from '../../navigation/types';
 import { TestActions } from '../authoring/TestActions';
-import { useTest } from '../tests/shared/useTestAttempt';
+import { useTest } from '../tests/common/useTestAttempt';
 import { ExportButton } from './ExportButton';
 import { LiveOverview } from './LiveOverview';
 import { QuestionsTab } from './QuestionsTab';

@@ -1,6 +1,6 @@
 import type { QuestionReport, Test } from '@lamplight/domain';
 import { combineLoadStates, mapLoadState, type LoadState } from '../../hooks/loadState';
-import { useTest } from '../tests/shared/useTestAttempt';
+import { useTest } from '../tests/common/useTestAttempt';
 import { useTestAnalysis } from './useTestAnalysis';
 
 export interface QuestionInTest {

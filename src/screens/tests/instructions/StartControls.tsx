@@ -18,7 +18,7 @@ import { useIsOnline } from '../../../hooks/useAppScope';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { formatShortDuration } from '../shared/formatShortDuration';
+import { formatShortDuration } from '../common/formatShortDuration';
 
 interface StartProps {
   test: Test;

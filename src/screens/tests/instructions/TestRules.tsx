@@ -7,7 +7,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Row, RowGroup, SectionHeader, Text } from '../../../components';
-import { PALETTE_APPEARANCES, PaletteLegend } from '../shared/Palette';
+import { PALETTE_APPEARANCES, PaletteLegend } from '../common/Palette';
 
 export function TestRules({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
-import { Countdown } from '../shared/Countdown';
+import { Countdown } from '../common/Countdown';
 import type { InProgressItem } from './testItems';
 import { useAttemptProgress } from './useAttemptProgress';
 

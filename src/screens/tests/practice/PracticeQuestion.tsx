@@ -12,7 +12,7 @@ import {
   QuestionPage,
   QuestionPrompt,
 } from '../../../components/questions';
-import { AskDoubtButton } from '../shared/AskDoubtButton';
+import { AskDoubtButton } from '../common/AskDoubtButton';
 import type { PracticeSession } from './usePracticeSession';
 
 export function PracticeQuestion({ session }: { session: PracticeSession }): ReactNode {

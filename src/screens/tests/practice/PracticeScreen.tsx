@@ -6,7 +6,7 @@ import { useServices } from '../../../hooks/useAppScope';
 import { useFetch } from '../../../hooks/useFetch';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
-import { QuestionSkeleton } from '../shared/QuestionSkeleton';
+import { QuestionSkeleton } from '../common/QuestionSkeleton';
 import { fetchPracticeItems, type PracticeItem } from './fetchPracticeItems';
 import { PracticeQuestion } from './PracticeQuestion';
 import { PracticeSummary } from './PracticeSummary';

@@ -13,8 +13,8 @@ import {
   ScrollContent,
   Text,
 } from '../../../components';
-import { OutcomeCard } from '../shared/OutcomeCard';
-import { ScoreRing } from '../shared/ScoreRing';
+import { OutcomeCard } from '../common/OutcomeCard';
+import { ScoreRing } from '../common/ScoreRing';
 import type { PracticeSession } from './usePracticeSession';
 
 export function PracticeSummary({ session }: { session: PracticeSession }): ReactNode {

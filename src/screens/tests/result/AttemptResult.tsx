@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useProfile } from '../../../hooks/useUserScope';
-import { OutcomeCard } from '../shared/OutcomeCard';
+import { OutcomeCard } from '../common/OutcomeCard';
 import { ResultNotices } from './ResultNotices';
 import { ScoreCard } from './ScoreCard';
 import { SubjectScores } from './SubjectScores';

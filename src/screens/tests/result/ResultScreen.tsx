@@ -14,7 +14,7 @@ import { getLoadedData, mapLoadState } from '../../../hooks/loadState';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
 import { radii } from '../../../theme';
-import { useAttempt, useTest } from '../shared/useTestAttempt';
+import { useAttempt, useTest } from '../common/useTestAttempt';
 import { AttemptResult } from './AttemptResult';
 import { MissingAttempt, UnfinishedAttempt } from './NoResult';
 

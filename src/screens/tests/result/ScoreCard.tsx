@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerTimeAt } from '../../../hooks/useScheduledServerTime';
 import { formatPercentage, formatPercentile, NO_VALUE } from '../../../i18n/formatFigures';
 import { RankChangeBadges } from '../../performance/RankChangeBadges';
-import { ScoreRing } from '../shared/ScoreRing';
+import { ScoreRing } from '../common/ScoreRing';
 
 function PendingRank({ closesAt }: { closesAt: number }): ReactNode {
   const { t } = useTranslation();

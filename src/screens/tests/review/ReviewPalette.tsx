@@ -7,7 +7,7 @@ import {
   PaletteGrid,
   PaletteLegend,
   type PaletteAppearance,
-} from '../shared/Palette';
+} from '../common/Palette';
 import type { ReviewItem, ReviewState } from './reviewItems';
 
 const APPEARANCES: Record<ReviewState, PaletteAppearance> = {

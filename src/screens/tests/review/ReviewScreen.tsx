@@ -15,8 +15,8 @@ import {
 } from '../../../components';
 import { QuestionPage } from '../../../components/questions';
 import type { ScreenProps } from '../../../navigation/types';
-import { AskDoubtButton } from '../shared/AskDoubtButton';
-import { QuestionSkeleton } from '../shared/QuestionSkeleton';
+import { AskDoubtButton } from '../common/AskDoubtButton';
+import { QuestionSkeleton } from '../common/QuestionSkeleton';
 import { ReviewedQuestion } from './ReviewedQuestion';
 import { filterReviewItems, type ReviewFilter } from './reviewItems';
 import { ReviewPalette } from './ReviewPalette';

@@ -13,7 +13,7 @@ import {
   QuestionPrompt,
 } from '../../../components/questions';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { formatShortDuration } from '../shared/formatShortDuration';
+import { formatShortDuration } from '../common/formatShortDuration';
 import type { ReviewItem } from './reviewItems';
 import type { Review } from './useReview';
 

@@ -10,7 +10,7 @@ import { useFetch } from '../../../hooks/useFetch';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { useProfile } from '../../../hooks/useUserScope';
 import { createConstantSubscription } from '../../../services/subscription';
-import { useAttempt, useTest } from '../shared/useTestAttempt';
+import { useAttempt, useTest } from '../common/useTestAttempt';
 import { createReviewItems, type ReviewItem } from './reviewItems';
 
 export interface Review {

@@ -4,13 +4,13 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button, IconLabel, Sheet } from '../../../components';
-import { Countdown } from '../shared/Countdown';
+import { Countdown } from '../common/Countdown';
 import {
   PALETTE_APPEARANCES,
   PaletteGrid,
   PaletteLegend,
   type PaletteGridProps,
-} from '../shared/Palette';
+} from '../common/Palette';
 import type { RunnerProps } from './RunnerHeader';
 
 interface SectionPaletteProps extends RunnerProps {

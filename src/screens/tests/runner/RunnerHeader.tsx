@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Row, Text } from '../../../components';
 import type { ActiveSection, LocalAttempt } from '../../../store/attempts/localAttempt';
-import { Countdown } from '../shared/Countdown';
+import { Countdown } from '../common/Countdown';
 
 export interface RunnerProps {
   attempt: LocalAttempt;

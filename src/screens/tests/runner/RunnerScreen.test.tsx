@@ -7,7 +7,7 @@ import * as textModule from '../../../components/Text';
 import type { ScreenProps } from '../../../navigation/types';
 import { createAttemptSync } from '../../../store/attempts/attemptSync';
 import { hideToast } from '../../../store/toastStore';
-import { useLocalAttempt } from '../shared/useLocalAttempt';
+import { useLocalAttempt } from '../common/useLocalAttempt';
 import { RunnerScreen } from './RunnerScreen';
 
 beforeEach(() => jest.useFakeTimers());

@@ -5,8 +5,8 @@ import { useUserInstance } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
 import { createAttemptStore } from '../../../store/attempts/attemptStore';
 import { getActiveSection, type LocalAttempt } from '../../../store/attempts/localAttempt';
-import { useLocalAttempt } from '../shared/useLocalAttempt';
-import { useRedirect } from '../shared/useRedirect';
+import { useLocalAttempt } from '../common/useLocalAttempt';
+import { useRedirect } from '../common/useRedirect';
 import { ActiveRunner } from './ActiveRunner';
 import { LockedRunner } from './LockedRunner';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, Screen, ScrollContent, StatRow } from '../../../components';
 import { useUserInstance } from '../../../hooks/useUserScope';
 import { createAttemptActions } from '../../../store/attempts/attemptActions';
-import { formatShortDuration } from '../shared/formatShortDuration';
+import { formatShortDuration } from '../common/formatShortDuration';
 import { RunnerHeader, type RunnerProps } from './RunnerHeader';
 
 /** Stands between two sections, so that a tap meant for the old question cannot answer a new one. */

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Sheet, StatRow, Text } from '../../../components';
 import { useIsOnline } from '../../../hooks/useAppScope';
-import { Countdown } from '../shared/Countdown';
+import { Countdown } from '../common/Countdown';
 import type { RunnerProps } from './RunnerHeader';
 
 interface SubmitSheetProps extends RunnerProps {
