@@ -10,6 +10,7 @@ import {
 import { GrpcStatus, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { getDocument } from '../common/documents';
 import type { Sweep } from '../common/types';
+import { writeInBatches } from '../common/writeInBatches';
 import type { Dependencies } from '../dependencies';
 import { queryPresentStudents } from './attendanceDocuments';
 import { markSessionEnded } from './hostSession';
@@ -98,16 +99,14 @@ async function expireSilentStudents(
   const silentStudents = await queryPresentStudents(firestore, sessionId)
     .where('lastSeenAt', '<', Timestamp.fromMillis(getCurrentTime() - MAX_HEARTBEAT_GAP_MS))
     .get();
-  await Promise.all(
-    silentStudents.docs.map(({ ref, updateTime }) =>
-      ref.update({ isPresent: false }, { lastUpdateTime: updateTime }).catch(error => {
-        // A failed precondition means that the student has just joined again.
-        if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
-          throw error;
-        }
-      }),
-    ),
-  );
+  await writeInBatches(firestore, silentStudents.docs, (writeBatch, { ref, updateTime }) =>
+    writeBatch.update(ref, { isPresent: false }, { lastUpdateTime: updateTime }),
+  ).catch(error => {
+    // One of the students has just joined again. The next run expires the others.
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+      throw error;
+    }
+  });
 }
 
 /** The only writer of a live class's count, so that a join causes no read for other students. */
