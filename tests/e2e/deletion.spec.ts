@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { expect, test } from '../support/e2e';
 import { createUniqueId } from '../support/testProject';
 import { openTab, pressButton } from './pages/account';
-import { confirmDialog, expectVisibleText } from './pages/fees';
+import { confirmDialog, expectVisibleText, findCard } from './pages/fees';
 
 async function openDeletionScreen(page: Page) {
   await openTab(page, 'More');
@@ -38,10 +38,7 @@ test("acceptance 12: a request appears in the admin's list with its dates", asyn
 
   const profile = await backend.firestore.doc(`users/${student.id}`).get();
   const requestedAt = profile.get('deletionRequestedAt');
-  const card = adminPage
-    .locator('div', { has: adminPage.getByRole('button', { name: `View: ${student.name}` }) })
-    .filter({ hasText: student.name })
-    .last();
+  const card = findCard(adminPage, student.name);
   await expect(card.getByLabel(`Requested: ${formatDate(requestedAt)}`)).toBeVisible();
   await expect(
     card.getByLabel(`Due by: ${formatDate(getDeletionDueAt(requestedAt))}`),

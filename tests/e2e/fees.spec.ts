@@ -13,7 +13,13 @@ import { createInvoiceScenario, reportPayment } from '../support/fees';
 import { createLinkedParent } from '../support/parentFactory';
 import { createUniqueId } from '../support/testProject';
 import { fillField, openPerson, openTab, pressButton } from './pages/account';
-import { confirmDialog, expectVisibleText, getPaymentSheet, submitPayment } from './pages/fees';
+import {
+  confirmDialog,
+  expectVisibleText,
+  findCard,
+  getPaymentSheet,
+  submitPayment,
+} from './pages/fees';
 
 const paymentControls = createPaymentControls(getFakeUrl(readStackAddress(), 'payments'));
 
@@ -142,8 +148,7 @@ test('an admin marks a second payment as refunded', async ({ backend, openDevice
   const { page } = await openDevice(admin);
 
   await pressButton(page, /to refund/);
-  await expectVisibleText(page, paymentId);
-  await page.getByRole('button', { name: 'Mark refunded: Asha Verma' }).first().click();
+  await findCard(page, paymentId).getByRole('button', { name: 'Mark refunded' }).click();
   await confirmDialog(page, 'Mark refunded');
 
   await expect(page.getByText(paymentId)).toBeHidden();

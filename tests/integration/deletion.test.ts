@@ -143,7 +143,9 @@ describe('completeDeletion', () => {
 
   it("removes the profile's subcollections", async () => {
     const student = await backend.createUser('student');
-    await backend.firestore.doc(`users/${student.id}/playbackPositions/a`).set({ updatedAt: 1 });
+    const path = `users/${student.id}/playbackPositions/a`;
+    await backend.firestore.doc(path).set({ updatedAt: 1 });
+    expect(await findTraces(backend, [student.id])).toContain(path);
     await deleteUser(student);
     expect(await findTraces(backend, [student.id])).toEqual([]);
   });
@@ -167,7 +169,7 @@ describe("a deleted student's invoice", () => {
   });
 
   it('loses the name in its description', async () => {
-    const { student } = await createInvoiceScenario(backend, { description: 'Hostel fee, Asha' });
+    const { student } = await createInvoiceScenario(backend, { description: 'Hostel fee, Charu' });
     await deleteUser(student);
     expect(await listInvoices(backend)).toMatchObject([{ description: 'Hostel fee, …' }]);
   });

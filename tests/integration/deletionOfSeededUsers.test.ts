@@ -76,16 +76,24 @@ afterAll(async () => {
 
 // Each deletion is scanned before the next, which could otherwise remove what it left behind.
 describe.each([
-  [asha, ['auth', 'attempts', 'attendance', 'chatThreads', 'invoices', 'notifications']],
-  [sunita, ['auth', 'chatThreads', 'messages', 'parentLinks', 'notifications']],
-  [meera, ['auth', 'batches', 'sessions', 'tests', 'announcements']],
-])('deleting the seeded user %#', (user, expectedLocations) => {
-  it(`starts with traces of the ${user.role}`, async () => {
+  [
+    'student',
+    asha,
+    ['auth', 'attempts', 'attendance', 'chatThreads', 'doubts', 'invoices', 'media', 'submissions'],
+  ],
+  ['parent', sunita, ['auth', 'chatThreads', 'messages', 'parentLinks', 'notifications']],
+  [
+    'teacher',
+    meera,
+    ['auth', 'batches', 'sessions', 'tests', 'announcements', 'materials', 'media'],
+  ],
+])('the seeded %s', (_role, user, expectedLocations) => {
+  it('is found by the scan before deletion', async () => {
     const locations = (await findUserTraces(user)).map(trace => trace.split('/')[0]);
     expect(locations).toEqual(expect.arrayContaining(expectedLocations));
   });
 
-  it(`leaves no trace of the ${user.role}, also after every sweep`, async () => {
+  it('is not found after deletion and a run of every sweep', async () => {
     await backend.invokeAs(user, 'requestDeletion', {});
     await backend.invokeAs(kavita, 'completeDeletion', { userId: user.id });
     await runBackgroundWork();

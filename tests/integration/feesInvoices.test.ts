@@ -40,7 +40,7 @@ describe('issueInvoices', () => {
     const { student, getInvoice } = await createInvoiceScenario(backend);
     expect(await getInvoice()).toMatchObject({
       studentId: student.id,
-      studentName: 'Asha Verma',
+      studentName: 'Charu Bedi',
       batchName: null,
       amountPaise: 450_000,
       status: 'unpaid',

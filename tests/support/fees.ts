@@ -33,7 +33,7 @@ export function buildIssueRequest(
 /** Creates an admin, and a student with an unpaid invoice for ₹4,500. */
 export async function createInvoiceScenario(backend: Backend, fields?: Partial<IssueRequest>) {
   const admin = await backend.createUser('admin');
-  const student = await backend.createUser('student', { name: 'Asha Verma' });
+  const student = await backend.createUser('student', { name: 'Charu Bedi' });
   const request = buildIssueRequest(backend, { type: 'student', id: student.id }, fields);
   await backend.invokeAs(admin, 'issueInvoices', request);
   const invoiceId = getInvoiceId(request.issueId, student.id);

@@ -1,38 +1,38 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import { getOrigin } from '../../dev/addresses';
+import { readStackAddress } from '../../dev/stack/environment';
 import type { Backend } from './backend';
 
-/** Maps each document's path to its JSON. It also descends below documents that no longer exist. */
-async function dumpCollections(collections: CollectionReference[]): Promise<[string, string][]> {
-  const dumps = await Promise.all(
-    collections.map(async collection => {
-      const { docs } = await collection.get();
-      const subcollections: CollectionReference[] = [];
-      for (const reference of await collection.listDocuments()) {
-        subcollections.push(...(await reference.listCollections()));
-      }
-      return [
-        ...docs.map((snapshot): [string, string] => [
-          snapshot.ref.path,
-          JSON.stringify(snapshot.data()),
-        ]),
-        ...(await dumpCollections(subcollections)),
-      ];
-    }),
+/** A query without a collection ID, which the SDK cannot express, returns every subcollection too. */
+async function listAllDocuments(projectId: string): Promise<{ path: string; content: unknown }[]> {
+  const root = `projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(
+    `${getOrigin(readStackAddress(), 'firestore')}/v1/${root}:runQuery`,
+    {
+      method: 'POST',
+      headers: { Authorization: 'Bearer owner' },
+      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    },
   );
-  return dumps.flat();
+  if (!response.ok) {
+    throw new Error(`runQuery returned status ${response.status}`);
+  }
+  const results = (await response.json()) as { document?: { name: string; fields: unknown } }[];
+  return results.flatMap(({ document }) =>
+    document ? [{ path: document.name.slice(root.length + 1), content: document.fields }] : [],
+  );
 }
 
 /** Returns the path of every document and Auth account whose ID or content has any of `values`. */
 export async function findTraces(
-  { firestore, auth }: Backend,
+  { projectId, auth }: Backend,
   values: string[],
 ): Promise<string[]> {
-  const documents = await dumpCollections(await firestore.listCollections());
-  const accounts = (await auth.listUsers()).users.map(account => [
-    `auth/${account.uid}`,
-    JSON.stringify(account),
-  ]);
-  return [...documents, ...accounts]
-    .filter(entry => values.some(value => entry.join().includes(value)))
-    .map(([path]) => path!);
+  const { users } = await auth.listUsers();
+  const accounts = users.map(account => ({ path: `auth/${account.uid}`, content: account }));
+  return [...(await listAllDocuments(projectId)), ...accounts]
+    .filter(entry => {
+      const text = JSON.stringify(entry);
+      return values.some(value => text.includes(value));
+    })
+    .map(entry => entry.path);
 }

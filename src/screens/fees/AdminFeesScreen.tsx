@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ItemList, PillGroup, Screen, TabHeader } from '../../components';
@@ -48,7 +48,7 @@ export function AdminFeesScreen(): ReactNode {
             actions={
               <>
                 <IconButton
-                  icon={Undo2}
+                  icon={HandCoins}
                   accessibilityLabel={t('fees.refunds.title')}
                   onPress={() => navigate('Refunds')}
                 />

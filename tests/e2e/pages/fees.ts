@@ -19,3 +19,8 @@ export function expectVisibleText(page: Page, text: string | RegExp) {
 export function confirmDialog(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
+
+/** The innermost element that has both `text` and a button. */
+export function findCard(page: Page, text: string) {
+  return page.locator('div', { hasText: text, has: page.getByRole('button') }).last();
+}

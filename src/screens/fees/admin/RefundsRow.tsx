@@ -1,5 +1,5 @@
 import { formatRupees } from '@lamplight/domain';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
@@ -13,7 +13,7 @@ export function RefundsRow({ count, amountPaise }: AmountTotal): ReactNode {
   return (
     count > 0 && (
       <ListRow
-        icon={Undo2}
+        icon={HandCoins}
         tone="flagged"
         title={t('fees.refunds.waiting', { count })}
         subtitle={t('fees.refunds.toReturn', { amount: formatRupees(amountPaise) })}

@@ -1,5 +1,5 @@
 import { formatRupees, type Refund } from '@lamplight/domain';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -117,7 +117,7 @@ export function RefundsScreen(): ReactNode {
         header={hasDueRefunds && <Notice message={t('fees.refunds.hint')} />}
         skeleton={<CardSkeleton count={2} />}
         empty={{
-          icon: Undo2,
+          icon: HandCoins,
           title: t('fees.refunds.empty.title'),
           message: t('fees.refunds.empty.message'),
         }}

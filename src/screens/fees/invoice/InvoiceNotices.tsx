@@ -1,6 +1,6 @@
 import { formatRupees, type Invoice } from '@lamplight/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice, Notice } from '../../../components';
@@ -49,7 +49,7 @@ export function RefundNotices({ invoice }: { invoice: Invoice }): ReactNode {
   return getLoadedData(state)?.map(({ id, reason, amountPaise, isRefunded }) => (
     <Notice
       key={id}
-      icon={Undo2}
+      icon={HandCoins}
       tone={isRefunded ? 'success' : 'flagged'}
       title={t(`fees.refunds.reasons.${reason}`)}
       message={t(isRefunded ? 'fees.refunds.noticeDone' : 'fees.refunds.noticeDue', {
