@@ -5,6 +5,7 @@ import {
 } from '@lamplight/domain';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 import { createLinkedParent } from '../support/parentFactory';
+import { createPublishedTest } from '../support/testFactory';
 
 const backend = setUpBackend();
 let admin;
@@ -163,6 +164,12 @@ describe('saveBatch', () => {
     await saveBatch({ teacherIds: [second.id] });
     expect(await readDocument(`users/${first.id}`)).toMatchObject({ batchIds: [], courseIds: [] });
     expect(await readDocument(`users/${second.id}`)).toMatchObject({ batchIds: [batch.id] });
+  });
+
+  it("copies a new name to the batch's tests", async () => {
+    const test = await createPublishedTest(backend.firestore, { batchId: batch.id });
+    await saveBatch({ name: 'Weekend' });
+    expect(await readDocument(`tests/${test.id}`)).toMatchObject({ batchName: 'Weekend' });
   });
 
   it('refuses a teacher ID that belongs to a student', async () => {

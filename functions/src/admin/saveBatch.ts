@@ -6,6 +6,7 @@ import {
   type UserProfile,
 } from '@lamplight/domain';
 import { findDocument, getDocument, type Stored } from '../common/documents';
+import { updateMatches } from '../common/queryWrites';
 import type { CallableHandler } from '../common/types';
 import { addMembership, getMembershipWithoutBatch, listProfiles } from './memberships';
 
@@ -72,4 +73,11 @@ export const saveBatch: CallableHandler<'saveBatch'> = async ({ firestore }, req
       transaction.update(firestore.doc(`users/${userId}`), membership),
     );
   });
+
+  // Not part of the transaction, because a batch can have hundreds. Saving again completes it.
+  for (const collectionName of ['tests', 'sessions']) {
+    await updateMatches(firestore.collection(collectionName).where('batchId', '==', batchId), {
+      batchName: name,
+    });
+  }
 };

@@ -1,6 +1,6 @@
 import { Filter } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { deleteMatches } from '../notifications/queryWrites';
+import { deleteMatches } from '../common/queryWrites';
 import { refreshThreadMembers } from './threadMembers';
 
 /** Deletes a blocked user's threads with both sides' messages, and removes them as a ward. */

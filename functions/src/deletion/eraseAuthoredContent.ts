@@ -1,6 +1,6 @@
 import type { Assignment, ClassSession, Material, Test } from '@lamplight/domain';
 import type { Dependencies } from '../dependencies';
-import { deleteMatches, updateMatches } from '../notifications/queryWrites';
+import { deleteMatches, updateMatches } from '../common/queryWrites';
 import { removeQuestionImages } from './removeQuestionImages';
 
 // Content that students still need passes to the institute, whose name needs no translation.

@@ -2,7 +2,7 @@ import type { Enrolment } from '@lamplight/domain';
 import { removeEnrolment } from '../admin/unenrolStudent';
 import { listDocuments } from '../common/documents';
 import type { Dependencies } from '../dependencies';
-import { deleteMatches } from '../notifications/queryWrites';
+import { deleteMatches } from '../common/queryWrites';
 import { eraseUserFromPerformance } from '../performance/eraseUser';
 
 /** Their documents belong to the student in `studentId`. A doubt takes its teachers' replies along. */

@@ -2,7 +2,7 @@ import { Filter } from 'firebase-admin/firestore';
 import { eraseChatData } from '../chat/eraseChatData';
 import type { Dependencies } from '../dependencies';
 import { deliverEvent } from './deliverEvent';
-import { deleteMatches, updateMatches } from './queryWrites';
+import { deleteMatches, updateMatches } from '../common/queryWrites';
 
 const USER_FIELDS = ['userId', 'studentId', 'authorId', 'refId'];
 

@@ -1,7 +1,7 @@
 import type { NotificationContent, NotificationKind } from '@lamplight/domain';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
-import { deleteMatches, updateMatches } from './queryWrites';
+import { deleteMatches, updateMatches } from '../common/queryWrites';
 
 // Clients choose document IDs, so a refId identifies a document only together with a kind.
 

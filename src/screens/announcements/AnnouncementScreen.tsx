@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../components';
 import { AuthorMenu } from '../../components/study/AuthorMenu';
-import { LoadedScreen } from '../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../components/screen/LoadedScreen';
 import { useServices } from '../../hooks/useAppScope';
 import { useReadFeedItems } from '../../hooks/useFeedItems';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,13 +1,6 @@
 import type { ClassSession } from '@lamplight/domain';
 import type { ReactNode } from 'react';
-import {
-  CardSkeleton,
-  RowSkeleton,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  StateView,
-} from '../../components';
+import { LoadedScreen } from '../../components/screen/LoadedScreen';
 import { useSession } from '../../hooks/useSessions';
 
 interface SessionLoaderProps {
@@ -18,23 +11,6 @@ interface SessionLoaderProps {
   children: (session: ClassSession) => ReactNode;
 }
 
-export function SessionLoader({ sessionId, title, children }: SessionLoaderProps): ReactNode {
-  return (
-    <StateView
-      state={useSession(sessionId)}
-      skeleton={
-        <>
-          <CardSkeleton />
-          <RowSkeleton count={3} />
-        </>
-      }
-      wrapPlaceholder={placeholder => (
-        <Screen header={<ScreenHeader title={title} />}>
-          <ScrollContent>{placeholder}</ScrollContent>
-        </Screen>
-      )}
-    >
-      {children}
-    </StateView>
-  );
+export function SessionLoader({ sessionId, ...screenProps }: SessionLoaderProps): ReactNode {
+  return <LoadedScreen state={useSession(sessionId)} {...screenProps} />;
 }

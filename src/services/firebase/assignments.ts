@@ -21,17 +21,12 @@ import {
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
-import {
-  combineSubscriptions,
-  createConstantSubscription,
-  mapSubscription,
-  type Subscription,
-} from '../subscription';
+import { combineSubscriptions, mapSubscription, type Subscription } from '../subscription';
 import { switchSubscription } from '../switchSubscription';
 import { createBatchService } from './batches';
 import type { FirebaseClient } from './client';
 import { mapErrors } from './errors';
-import { fetchDocuments, subscribeToDocument, subscribeToQuery } from './reads';
+import { fetchDocuments, subscribeToDocument, subscribeInBatches, subscribeToQuery } from './reads';
 import { setDocumentOnce } from './writes';
 
 export interface AssignmentFilter {
@@ -114,18 +109,15 @@ export function createAssignmentService(client: FirebaseClient): AssignmentServi
     { batchIds, minDueAt }: AssignmentFilter,
     maxCount: number,
   ): Subscription<Assignment[]> {
-    if (batchIds.length === 0) {
-      return createConstantSubscription([]);
-    }
-    return subscribeToQuery(
+    return subscribeInBatches(
       query(
         collection(firestore, 'assignments'),
-        where('batchId', 'in', batchIds),
         ...(minDueAt === undefined
           ? [orderBy('dueAt', 'desc')]
           : [where('dueAt', '>=', minDueAt), orderBy('dueAt')]),
         limit(maxCount),
       ),
+      batchIds,
     );
   }
 
@@ -172,16 +164,14 @@ export function createAssignmentService(client: FirebaseClient): AssignmentServi
       subscribeToQuery(query(queryByStatus(assignment, status), limit(maxCount))),
 
     subscribeToUngradedSubmissions: (batchIds, maxCount) =>
-      batchIds.length === 0
-        ? createConstantSubscription([])
-        : subscribeToQuery(
-            querySubmissions(
-              where('batchId', 'in', batchIds),
-              where('status', '==', 'submitted'),
-              orderBy('submittedAt'),
-              limit(maxCount),
-            ),
-          ),
+      subscribeInBatches(
+        querySubmissions(
+          where('status', '==', 'submitted'),
+          orderBy('submittedAt'),
+          limit(maxCount),
+        ),
+        batchIds,
+      ),
 
     subscribeToRoster: (assignment, maxCount) =>
       switchSubscription(subscribeToEnrolments(assignment.batchId, maxCount), enrolments =>

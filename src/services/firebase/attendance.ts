@@ -22,11 +22,11 @@ import {
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { createConstantSubscription, type Subscription } from '../subscription';
+import type { Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
 import { mapErrors } from './errors';
 import { subscribeToParticipation } from './participation';
-import { subscribeToQuery } from './reads';
+import { subscribeInBatches, subscribeToQuery } from './reads';
 
 export interface BatchAttendanceSummary extends AttendanceTotals {
   lowAttendanceCount: number;
@@ -77,11 +77,10 @@ export function createAttendanceService({ firestore }: FirebaseClient): Attendan
     batchIds: string[],
     ...constraints: QueryConstraint[]
   ): Subscription<Document[]> {
-    if (batchIds.length === 0) {
-      return createConstantSubscription([]);
-    }
-    const filters = [where('studentId', '==', studentId), where('batchId', 'in', batchIds)];
-    return subscribeToQuery(query(source, ...filters, ...constraints));
+    return subscribeInBatches(
+      query(source, where('studentId', '==', studentId), ...constraints),
+      batchIds,
+    );
   }
 
   function queryBatchEnrolments(batchId: string, ...constraints: QueryConstraint[]): Query {

@@ -9,10 +9,10 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { createConstantSubscription, type Subscription } from '../subscription';
+import type { Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
 import { mapErrors } from './errors';
-import { subscribeToDocument, subscribeToQuery } from './reads';
+import { subscribeToDocument, subscribeInBatches, subscribeToQuery } from './reads';
 import { setDocumentOnce } from './writes';
 
 export type NewDoubt = Omit<Doubt, 'status' | 'createdAt' | 'updatedAt'>;
@@ -59,18 +59,16 @@ export function createDoubtService({ firestore }: FirebaseClient): DoubtService 
       ),
 
     subscribeToInbox: ({ batchIds, status, subject }, maxCount) =>
-      batchIds.length === 0
-        ? createConstantSubscription([])
-        : subscribeToQuery(
-            query(
-              collection(firestore, 'doubts'),
-              where('batchId', 'in', batchIds),
-              where('status', '==', status),
-              ...(subject === null ? [] : [where('subject', '==', subject)]),
-              status === 'open' ? orderBy('createdAt') : orderBy('updatedAt', 'desc'),
-              limit(maxCount),
-            ),
-          ),
+      subscribeInBatches(
+        query(
+          collection(firestore, 'doubts'),
+          where('status', '==', status),
+          ...(subject === null ? [] : [where('subject', '==', subject)]),
+          status === 'open' ? orderBy('createdAt') : orderBy('updatedAt', 'desc'),
+          limit(maxCount),
+        ),
+        batchIds,
+      ),
 
     // The rules prove a teacher's access from batchId, and a student's from studentId.
     subscribeToReplies: ({ id, batchId, studentId }, maxCount) =>

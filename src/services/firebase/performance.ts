@@ -18,9 +18,9 @@ import {
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { createConstantSubscription, mapSubscription, type Subscription } from '../subscription';
+import { mapSubscription, type Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, subscribeToQuery } from './reads';
+import { subscribeToDocument, subscribeInBatches, subscribeToQuery } from './reads';
 
 export interface StudentInBatch {
   studentId: string;
@@ -67,16 +67,13 @@ export function createPerformanceService({ firestore }: FirebaseClient): Perform
     studentId: string,
     batchIds: string[],
   ): Subscription<Document[]> {
-    if (batchIds.length === 0) {
-      return createConstantSubscription([]);
-    }
-    return subscribeToQuery(
+    return subscribeInBatches(
       query(
         collection(firestore, collectionId),
         where('studentId', '==', studentId),
-        where('batchId', 'in', batchIds),
         limit(MAX_USER_BATCH_COUNT),
       ),
+      batchIds,
     );
   }
 

@@ -2,12 +2,14 @@ import {
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
+  query as refineQuery,
+  where,
   Timestamp,
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
 } from 'firebase/firestore';
-import type { Subscription } from '../subscription';
+import { createConstantSubscription, type Subscription } from '../subscription';
 import { mapErrors, toAppError } from './errors';
 
 /** Adds `id`, and converts top-level server timestamps to epoch milliseconds. */
@@ -57,6 +59,16 @@ export function subscribeToQuery<Document>(query: Query): Subscription<Document[
       error => observer.onError(toAppError(error)),
     );
   };
+}
+
+/** Limits `query` to these batches. An `in` filter throws for a user who has none. */
+export function subscribeInBatches<Document>(
+  query: Query,
+  batchIds: string[],
+): Subscription<Document[]> {
+  return batchIds.length === 0
+    ? createConstantSubscription([])
+    : subscribeToQuery(refineQuery(query, where('batchId', 'in', batchIds)));
 }
 
 export async function fetchDocument<Document>(

@@ -8,9 +8,9 @@ import {
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { createConstantSubscription, type Subscription } from '../subscription';
+import type { Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, subscribeToQuery } from './reads';
+import { subscribeToDocument, subscribeInBatches } from './reads';
 
 export interface SessionFilter {
   batchIds: string[];
@@ -33,23 +33,18 @@ export interface SessionService {
 }
 
 export function createSessionService({ firestore }: FirebaseClient): SessionService {
-  function subscribeInBatches(
+  function subscribeToBatchSessions(
     batchIds: string[],
     ...constraints: QueryConstraint[]
   ): Subscription<ClassSession[]> {
-    if (batchIds.length === 0) {
-      return createConstantSubscription([]);
-    }
-    return subscribeToQuery(
-      query(collection(firestore, 'sessions'), where('batchId', 'in', batchIds), ...constraints),
-    );
+    return subscribeInBatches(query(collection(firestore, 'sessions'), ...constraints), batchIds);
   }
 
   return {
     subscribeToSession: sessionId => subscribeToDocument(doc(firestore, 'sessions', sessionId)),
 
     subscribeToSessions: ({ batchIds, status, teacherId, fromTime, untilTime }, maxCount) =>
-      subscribeInBatches(
+      subscribeToBatchSessions(
         batchIds,
         where('status', '==', status),
         ...(teacherId ? [where('teacherId', '==', teacherId)] : []),
@@ -61,7 +56,7 @@ export function createSessionService({ firestore }: FirebaseClient): SessionServ
 
     // A filter on two statuses would exceed the limit of 30 disjunctions for a user with 16 batches.
     subscribeToPastSessions: (batchIds, maxCount) =>
-      subscribeInBatches(
+      subscribeToBatchSessions(
         batchIds,
         where('endedAt', '>', 0),
         orderBy('endedAt', 'desc'),
@@ -69,7 +64,7 @@ export function createSessionService({ firestore }: FirebaseClient): SessionServ
       ),
 
     subscribeToFollowingSessions: ({ batchId, seriesId, startAt }) =>
-      subscribeInBatches(
+      subscribeToBatchSessions(
         [batchId],
         where('seriesId', '==', seriesId),
         where('status', '==', 'scheduled'),

@@ -14,9 +14,9 @@ import {
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { createConstantSubscription, type Subscription } from '../subscription';
+import type { Subscription } from '../subscription';
 import type { FirebaseClient } from './client';
-import { fetchDocument, subscribeToDocument, subscribeToQuery } from './reads';
+import { fetchDocument, subscribeToDocument, subscribeInBatches } from './reads';
 
 export interface TestService {
   subscribeToTest(testId: string): Subscription<Test | null>;
@@ -37,12 +37,7 @@ export function createTestService({ firestore }: FirebaseClient): TestService {
     batchIds: string[],
     ...constraints: QueryConstraint[]
   ): Subscription<Test[]> {
-    if (batchIds.length === 0) {
-      return createConstantSubscription([]);
-    }
-    return subscribeToQuery(
-      query(collection(firestore, 'tests'), where('batchId', 'in', batchIds), ...constraints),
-    );
+    return subscribeInBatches(query(collection(firestore, 'tests'), ...constraints), batchIds);
   }
 
   async function fetchExistingDocument<Document>(path: string): Promise<Document> {

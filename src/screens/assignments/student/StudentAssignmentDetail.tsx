@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components';
 import { PhotoField } from '../../../components/attachments/PhotoField';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOfflineCopy } from '../../../hooks/useOfflineCopy';

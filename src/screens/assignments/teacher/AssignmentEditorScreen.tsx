@@ -20,7 +20,7 @@ import {
   ScrollContent,
 } from '../../../components';
 import { BatchField } from '../../../components/study/BatchField';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useAppScope } from '../../../hooks/useAppScope';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';

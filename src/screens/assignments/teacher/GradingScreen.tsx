@@ -14,7 +14,7 @@ import {
   ScrollContent,
   Text,
 } from '../../../components';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';

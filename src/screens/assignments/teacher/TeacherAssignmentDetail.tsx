@@ -16,7 +16,7 @@ import {
   Text,
 } from '../../../components';
 import { AuthorMenu } from '../../../components/study/AuthorMenu';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useOwnBatches } from '../../../hooks/useOwnBatches';

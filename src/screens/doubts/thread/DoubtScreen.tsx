@@ -14,7 +14,7 @@ import {
   StoredImage,
   Text,
 } from '../../../components';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOfflineCopy } from '../../../hooks/useOfflineCopy';

@@ -1,7 +1,7 @@
 import { materialDetailsSchema } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { combineLoadStates, getLoadedData, mapLoadState } from '../../../hooks/loadState';
 import { useServices } from '../../../hooks/useAppScope';
 import { useFetch } from '../../../hooks/useFetch';

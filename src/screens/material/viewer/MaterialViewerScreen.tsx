@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../../components';
 import { AuthorMenu } from '../../../components/study/AuthorMenu';
-import { LoadedScreen } from '../../../components/study/LoadedScreen';
+import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useProfile } from '../../../hooks/useUserScope';

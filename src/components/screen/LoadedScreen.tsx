@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { LoadState } from '../../hooks/loadState';
-import { ScreenHeader } from '../screen/headers';
-import { Screen } from '../screen/Screen';
-import { ScrollContent } from '../screen/ScrollContent';
+import { ScreenHeader } from './headers';
+import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
 import { CardSkeleton } from '../Skeleton';
 import { StateView } from '../StateView';
 
