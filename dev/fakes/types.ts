@@ -18,6 +18,8 @@ export interface FakeServerContext {
   dataDirectory: string;
   address: StackAddress;
   dependencies: Dependencies;
+  /** Ends the fakes' periodic work, for a process that outlives its router. */
+  stopSignal?: AbortSignal;
 }
 
 export interface FakeFunctionsContext {

@@ -8,7 +8,6 @@ import { waitUntil } from '../waitUntil';
 import { EMULATOR_NAMES } from './emulatorConfig';
 import { runWithoutTriggers, startEmulators } from './emulators';
 import { getStackEnvironment } from './environment';
-import { watchFragments } from './firestoreFragments';
 import { addCleanup, isCommandExiting } from './lifecycle';
 import { getStackPaths, ROOT_DIRECTORY } from './paths';
 import { assertEmulatorPrerequisites, assertPortsFree, isListening } from './prerequisites';
@@ -90,7 +89,6 @@ export async function startStack(
   addCleanup(() => shouldKeepData || removeData());
 
   console.log('Starting the emulators...');
-  watchFragments();
   await buildFunctions(functionsDirectory, isPersistent);
   await startEmulators(address, {
     isPersistent,

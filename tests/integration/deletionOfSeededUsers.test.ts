@@ -24,6 +24,7 @@ jest.setTimeout(5 * MINUTE_MS);
 
 const { asha, sunita, meera, kavita } = TEST_LOGINS;
 const dataDirectory = mkdtempSync(path.join(tmpdir(), 'lamplight-deletion-'));
+const fakesController = new AbortController();
 let server, backend, media;
 let initialRanks, initialInvoices;
 
@@ -61,7 +62,14 @@ beforeAll(async () => {
   jest.mocked(getFakeUrl).mockImplementation((_address, name) => `${origin}/${name}`);
 
   backend = createIsolatedBackend({ getCurrentTime: Date.now });
-  app.use(createFakesRouter({ dataDirectory, address: readStackAddress(), dependencies: backend }));
+  app.use(
+    createFakesRouter({
+      dataDirectory,
+      address: readStackAddress(),
+      dependencies: backend,
+      stopSignal: fakesController.signal,
+    }),
+  );
   media = createMediaControls({ baseUrl: `${origin}/media` });
   await seedDatabase(backend);
   initialRanks = await listClassmateRanks();
@@ -69,6 +77,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
+  fakesController.abort();
   server.close();
   await backend.close();
   rmSync(dataDirectory, { recursive: true });

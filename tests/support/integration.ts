@@ -7,7 +7,7 @@ import { unconfiguredPaymentProvider } from '../../functions/src/fees/paymentPro
 import { unconfiguredPushSender } from '../../functions/src/notifications/pushSender';
 import { createIsolatedBackend, type IsolatedBackend } from './backend';
 import { createClientPool, type ClientPool } from './clients';
-import { clearProject } from './testProject';
+import { checkIndexUsage, clearProject } from './testProject';
 
 export { waitUntil } from '../../dev/waitUntil';
 
@@ -54,7 +54,7 @@ export function setUpBackend({ overrides, shouldKeepState }: BackendOptions = {}
   }
   afterAll(async () => {
     await closeClients();
-    await backend.close();
+    await checkIndexUsage(backend.projectId).finally(backend.close);
   });
 
   return {

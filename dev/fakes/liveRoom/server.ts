@@ -28,7 +28,8 @@ export function createLiveRoomRouter(context: FakeServerContext): Router {
     }
   }
   sendHeartbeats();
-  setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS).unref();
+  const intervalId = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS).unref();
+  context.stopSignal?.addEventListener('abort', () => clearInterval(intervalId));
 
   return Router()
     .post('/commands', json(), (request, response) => {

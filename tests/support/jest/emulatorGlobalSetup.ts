@@ -1,10 +1,8 @@
 import { getStackEnvironment, readStackAddress } from '../../../dev/stack/environment';
-import { concatenateFragments } from '../../../dev/stack/firestoreFragments';
 import { assertStackRunning } from '../../../dev/stack/prerequisites';
 
 export default async function setUpEmulatorTests(): Promise<void> {
   const address = readStackAddress();
   await assertStackRunning(address);
   Object.assign(process.env, getStackEnvironment(address));
-  concatenateFragments();
 }

@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import equalityQueries from './equalityQueries.json';
+
+// The emulator runs any query without an index, but reports the composite index that each one uses.
+
+interface IndexField {
+  fieldPath: string;
+  order?: string;
+  arrayConfig?: string;
+}
+
+export interface IndexUsage {
+  reports?: { index: { name: string; queryScope: string; fields: IndexField[] } }[];
+}
+
+/** The order of the leading (equality) fields does not matter, so they are sorted. */
+function describeIndex(collection: string, queryScope: string, fields: IndexField[]): string {
+  const descriptions = fields
+    .filter(({ fieldPath }) => fieldPath !== '__name__')
+    .map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
+  const lastDescription = descriptions.pop();
+  return `${collection} ${queryScope}: ${[...descriptions.sort(), lastDescription].join(', ')}`;
+}
+
+function listDeclaredIndexes(): string[] {
+  const { indexes } = JSON.parse(
+    readFileSync(path.join(ROOT_DIRECTORY, 'firestore.indexes.json'), 'utf8'),
+  );
+  return indexes.map(index => describeIndex(index.collectionGroup, index.queryScope, index.fields));
+}
+
+/**
+ * Throws when a query used a composite index that firestore.indexes.json lacks. A query with only
+ * equality filters needs none, but the report cannot show that, so equalityQueries.json lists them.
+ */
+export function assertIndexesDeclared({ reports = [] }: IndexUsage): void {
+  const knownIndexes = [...listDeclaredIndexes(), ...equalityQueries];
+  const missingIndexes = reports
+    .map(({ index }) =>
+      describeIndex(index.name.split('/').at(-3)!, index.queryScope, index.fields),
+    )
+    .filter(description => !knownIndexes.includes(description));
+  if (missingIndexes.length > 0) {
+    throw new Error(`firestore.indexes.json lacks these indexes:\n${missingIndexes.join('\n')}`);
+  }
+}
