@@ -11,6 +11,12 @@ interface IndexField {
   arrayConfig?: string;
 }
 
+interface DeclaredIndex {
+  collectionGroup: string;
+  queryScope: string;
+  fields: IndexField[];
+}
+
 export interface IndexUsage {
   reports?: { index: { name: string; queryScope: string; fields: IndexField[] } }[];
 }
@@ -28,7 +34,9 @@ function listDeclaredIndexes(): string[] {
   const { indexes } = JSON.parse(
     readFileSync(path.join(ROOT_DIRECTORY, 'firestore.indexes.json'), 'utf8'),
   );
-  return indexes.map(index => describeIndex(index.collectionGroup, index.queryScope, index.fields));
+  return (indexes as DeclaredIndex[]).map(index =>
+    describeIndex(index.collectionGroup, index.queryScope, index.fields),
+  );
 }
 
 /**
