@@ -1,5 +1,7 @@
+import { toSearchToken } from '@lamplight/domain';
 import { propagateName } from '../../functions/src/accounts/propagateName';
 import { grantAdminByContact } from '../../functions/src/admin/grantAdminByContact';
+import { getFirstResult } from '../support/getFirstResult';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 
 const backend = setUpBackend();
@@ -44,6 +46,26 @@ it("propagates a teacher's new name to the batch", async () => {
   await propagateName(backend, teacher.id);
   expect(await readField(`batches/${batch.id}`, 'teacherNames')).toEqual({
     [teacher.id]: 'Meera Menon',
+  });
+});
+
+describe('people search', () => {
+  async function searchNames(searchText) {
+    const { people } = await backend.signIn(await backend.createUser('admin'));
+    const matches = await getFirstResult(people.subscribeToSearch(toSearchToken(searchText), 20));
+    return matches.map(person => person.name);
+  }
+
+  it('lists only the matches, ordered by name', async () => {
+    for (const name of ['Rohan Verma', 'Zoya Khan', 'Asha Verma']) {
+      await backend.createUser('student', { name });
+    }
+    expect(await searchNames('ver')).toEqual(['Asha Verma', 'Rohan Verma']);
+  });
+
+  it.each(['__name__', 'a.b/c[0]', '`x`'])('treats %s as text', async name => {
+    await backend.createUser('student', { name });
+    expect(await searchNames(name)).toEqual([name]);
   });
 });
 

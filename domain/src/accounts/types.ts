@@ -45,5 +45,6 @@ export interface ContactDetails {
   role: Role;
   phone: string | null;
   email: string | null;
-  searchTokens: string[];
+  /** Maps each search token to `name`, so that ordering by one token filters and sorts. */
+  namesByToken: Record<string, string>;
 }

@@ -1,18 +1,20 @@
 import { normalizeDigits } from '../validation';
 
 // Firestore has no text search. Each directory entry stores the prefixes that can find it, and a
-// search is one array-contains query for the normalized text.
+// search is one query for the normalized text.
 
 const MAX_TOKEN_LENGTH = 40;
 const PHONE_SUFFIX_LENGTHS = [4, 5];
 const COUNTRY_CODE = '+91';
 
+// A token becomes a field name, and Firestore reserves those with two underscores at each end.
 function normalizeText(text: string): string {
   return normalizeDigits(text)
     .normalize('NFC')
     .toLowerCase()
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
+    .replace(/_+/g, '_')
     .trim();
 }
 

@@ -7,5 +7,12 @@ export function buildContactDetails({
   phone,
   email,
 }: Pick<ContactDetails, 'name' | 'role' | 'phone' | 'email'>): Stored<ContactDetails> {
-  return { name, role, phone, email, searchTokens: buildSearchTokens({ name, phone, email }) };
+  const tokens = buildSearchTokens({ name, phone, email });
+  return {
+    name,
+    role,
+    phone,
+    email,
+    namesByToken: Object.fromEntries(tokens.map(token => [token, name])),
+  };
 }

@@ -2,6 +2,7 @@ import type { ContactDetails, Role, UserProfile } from '@lamplight/domain';
 import {
   collection,
   doc,
+  FieldPath,
   getCountFromServer,
   limit,
   orderBy,
@@ -36,12 +37,7 @@ export function createPeopleService({ firestore }: FirebaseClient): PeopleServic
 
     subscribeToSearch: (searchToken, maxCount) =>
       subscribeToQuery(
-        query(
-          directory,
-          where('searchTokens', 'array-contains', searchToken),
-          orderBy('name'),
-          limit(maxCount),
-        ),
+        query(directory, orderBy(new FieldPath('namesByToken', searchToken)), limit(maxCount)),
       ),
 
     subscribeToUnenrolledStudents: maxCount =>
