@@ -1,22 +1,30 @@
-import { readStackAddress } from '../stack/environment';
 import { runCommand } from '../stack/lifecycle';
 import { getChromiumPath } from '../stack/prerequisites';
-import { runProcess } from '../stack/processes';
-import { startThrowawayStack } from '../stack/startStack';
+import { getScriptCommand, runProcess, type CommandLine } from '../stack/processes';
 
-const CHECKS_WITHOUT_STACK = ['lint', 'format:check', 'typecheck'];
+const JEST_COMMAND = ['jest', '--maxWorkers=2', '--selectProjects'] as const;
+
+const CHECKS: CommandLine[] = [
+  ['npm', 'run', 'lint'],
+  ['npm', 'run', 'format:check'],
+  ['npm', 'run', 'typecheck'],
+  [...JEST_COMMAND, 'unit', 'component'],
+  // Seeding is itself a check: it runs most handlers, and `npm run dev` depends on it.
+  [
+    ...getScriptCommand('dev/commands/withStack.ts'),
+    '--seed',
+    ...JEST_COMMAND,
+    'rules',
+    'integration',
+  ],
+  getScriptCommand('dev/commands/e2e.ts'),
+];
 
 runCommand(async () => {
   // Fails now, not after every other check, when Chromium is missing.
   getChromiumPath();
 
-  for (const scriptName of CHECKS_WITHOUT_STACK) {
-    await runProcess(['npm', 'run', scriptName]);
+  for (const commandLine of CHECKS) {
+    await runProcess(commandLine);
   }
-  await runProcess(['jest', '--maxWorkers=2', '--selectProjects', 'unit', 'component']);
-
-  // Seeding is itself a check: it runs most handlers, and `npm run dev` depends on it.
-  await startThrowawayStack(readStackAddress(), { shouldSeed: true });
-  await runProcess(['jest', '--maxWorkers=2', '--selectProjects', 'rules', 'integration']);
-  await runProcess(['playwright', 'test']);
 });

@@ -4,7 +4,6 @@ declare global {
   interface Window {
     /** Defined in phone.html once the app has started. `null` signs out. */
     switchUser(userId: string | null): Promise<void>;
-    disconnectDatabase?(): Promise<void>;
   }
 }
 

@@ -8,7 +8,7 @@ import { readStackAddress } from '../../dev/stack/environment';
 import { fetchLastSms } from '../../dev/fakes/sms/client';
 import { waitUntil } from '../../dev/waitUntil';
 import { createStackBackend, type Backend } from './backend';
-import { createDevice, releaseListeners, type Device } from './browser/device';
+import { createDevice, type Device } from './browser/device';
 
 export { expect, waitUntil, type Device };
 
@@ -31,6 +31,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
 
   openDevice: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
+    const devices: Device[] = [];
     const uncaughtErrors: string[] = [];
 
     await use(async (user, options) => {
@@ -40,6 +41,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
         uncaughtErrors.push(event.error().stack || event.error().message),
       );
       const device = await createDevice(context, process.env.LAMPLIGHT_PREVIEW_URL!);
+      devices.push(device);
       await device.restartApp();
       if (user) {
         await device.switchUser(user);
@@ -47,7 +49,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
       return device;
     });
 
-    await Promise.all(contexts.flatMap(context => context.pages()).map(releaseListeners));
+    await Promise.all(devices.map(device => device.closeApp()));
     await Promise.all(contexts.map(context => context.close()));
     expect(uncaughtErrors, 'uncaught page errors').toEqual([]);
   },

@@ -1,5 +1,4 @@
 import { browserLocalPersistence, signOut } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../src/App';
 import { createFirebaseServices } from '../../../src/services/firebase';
@@ -36,8 +35,6 @@ window.switchUser = async userId => {
     await signInAsUser(firebaseClient, userId);
   }
 };
-
-window.disconnectDatabase = () => disableNetwork(firebaseClient.firestore);
 
 createRoot(document.getElementById('root')!).render(
   <>

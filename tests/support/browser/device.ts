@@ -1,5 +1,6 @@
 import type { BrowserContext, Page, Route } from '@playwright/test';
 import { switchOffline } from '../../../dev/preview/phoneControls';
+import { trackChannels } from './trackChannels';
 
 /** The emulators and the fakes, as the preview addresses them. */
 export const BACKEND_URL_PATTERN = /^http:\/\/\w+\.localhost:/;
@@ -29,14 +30,16 @@ function setVisibilityState(value: string): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-/** The emulator keeps a closed page's listeners, and runs each again after every later write. */
-export async function releaseListeners(page: Page): Promise<void> {
-  await page.evaluate(() => window.disconnectDatabase?.());
-}
-
 /** Returns a device whose app has not started yet. */
 export async function createDevice(context: BrowserContext, previewUrl: string): Promise<Device> {
+  const terminateChannels = trackChannels(context);
   const page = await context.newPage();
+
+  async function closeApp(): Promise<void> {
+    await page.goto(`${previewUrl}closed.html`);
+    await terminateChannels();
+  }
+
   return {
     page,
     switchUser: user => page.evaluate(userId => window.switchUser(userId), user?.id ?? null),
@@ -49,12 +52,9 @@ export async function createDevice(context: BrowserContext, previewUrl: string):
       await page.unroute(BACKEND_URL_PATTERN, abortRequest);
       await page.evaluate(switchOffline, false);
     },
-    async closeApp() {
-      await releaseListeners(page);
-      await page.goto(`${previewUrl}closed.html`);
-    },
+    closeApp,
     async restartApp() {
-      await releaseListeners(page);
+      await closeApp();
       await page.goto(`${previewUrl}phone.html`);
     },
     setAppState: appState =>
