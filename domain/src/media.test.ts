@@ -19,7 +19,7 @@ describe('size limits', () => {
 });
 
 describe('decodeUtf8', () => {
-  it.each(['', 'रक्तचाप 120/80 µg 🩺', '0.9% NaCl, 100%25\r\n'])('decodes %j', (text) => {
+  it.each(['', 'रक्तचाप 120/80 µg 🩺', '0.9% NaCl, 100%25\r\n'])('decodes %j', text => {
     expect(decodeUtf8(Buffer.from(text))).toBe(text);
   });
 

@@ -29,7 +29,7 @@ function assertSize(
 
 /** Decodes `bytes` without the byte order mark that Excel and Notepad write. */
 export function decodeUtf8(bytes: ArrayLike<number>): string {
-  const percentEncoded = Array.from(bytes, (byte) => `%${byte.toString(16).padStart(2, '0')}`);
+  const percentEncoded = Array.from(bytes, byte => `%${byte.toString(16).padStart(2, '0')}`);
   // UTF-16 text without a byte order mark is valid UTF-8, with NUL as every second byte.
   if (percentEncoded.includes('%00')) {
     throw new AppError('file_not_utf8', 'bytes contains NUL, so it is not UTF-8 text');

@@ -1,6 +1,11 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { confirmDialog, expectVisibleText, getPaymentSheet, submitPayment } from '../e2e/pages/fees';
+import {
+  confirmDialog,
+  expectVisibleText,
+  getPaymentSheet,
+  submitPayment,
+} from '../e2e/pages/fees';
 import { createInvoiceScenario, reportPayment } from '../support/fees';
 import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 

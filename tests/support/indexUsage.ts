@@ -5,8 +5,8 @@ import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 // The emulator runs any query without an index, but reports the composite index that each one uses.
 
 // A query with only equality filters needs no composite index, but the report does not show a
-// filter's operator. These fields (IDs, states and flags) are never sorted.
-const EQUALITY_FIELD = /(Id|status|state|type|kind|role|read|late|__name__)$|^is[A-Z]/;
+// filter's operator. These fields (IDs, states, flags and rank) are never sorted.
+const EQUALITY_FIELD = /(Id|status|state|type|kind|role|read|late|rank|__name__)$|^is[A-Z]/;
 
 interface IndexField {
   fieldPath: string;

@@ -17,7 +17,7 @@ const TABS = ['overview', 'questions', 'students'] as const;
 type Tab = (typeof TABS)[number];
 
 function ReportBody({ test, tab }: { test: Test; tab: Tab }): ReactNode {
-  const analysis = useTestAnalysis(test.id);
+  const analysis = useTestAnalysis(test.id, test.rankedAt !== null);
   switch (tab) {
     case 'overview':
       return test.rankedAt === null ? (

@@ -1,5 +1,10 @@
 import type { QuestionReport, Test } from '@lamplight/domain';
-import { combineLoadStates, mapLoadState, type LoadState } from '../../hooks/loadState';
+import {
+  combineLoadStates,
+  getLoadedData,
+  mapLoadState,
+  type LoadState,
+} from '../../hooks/loadState';
 import { useTest } from '../tests/common/useTestAttempt';
 import { useTestAnalysis } from './useTestAnalysis';
 
@@ -14,9 +19,11 @@ export function useQuestionReport(
   testId: string,
   questionId: string,
 ): LoadState<QuestionInTest | null> {
+  const testState = useTest(testId);
+  const isRanked = Boolean(getLoadedData(testState)?.rankedAt);
   const state = combineLoadStates({
-    test: useTest(testId),
-    analysis: useTestAnalysis(testId),
+    test: testState,
+    analysis: useTestAnalysis(testId, isRanked),
   });
 
   return mapLoadState(state, ({ test, analysis }) => {

@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import { combineLoadStates, type LoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useSubscription } from '../../hooks/useSubscription';
+import { createConstantSubscription } from '../../services/subscription';
 
 export interface TestAnalysis {
   questions: QuestionReport[];
@@ -15,11 +16,14 @@ export interface TestAnalysis {
 }
 
 /** Three documents at any batch size. The data is null when the test no longer exists. */
-export function useTestAnalysis(testId: string): LoadState<TestAnalysis | null> {
+export function useTestAnalysis(testId: string, isRanked: boolean): LoadState<TestAnalysis | null> {
   const { tests, testReports } = useServices();
   const paper = useSubscription([testId], () => testReports.subscribeToQuestions(testId));
   const answerKey = useSubscription([testId], () => tests.subscribeToAnswerKey(testId));
-  const report = useSubscription([testId], () => testReports.subscribeToReport(testId));
+  // The report is written together with the ranks, so there is nothing to listen to before them.
+  const report = useSubscription([testId, isRanked], () =>
+    isRanked ? testReports.subscribeToReport(testId) : createConstantSubscription(null),
+  );
 
   return useMemo(() => {
     const state = combineLoadStates({ paper, answerKey, report });
