@@ -18,12 +18,12 @@ export function trackChannels(context: BrowserContext): () => Promise<void> {
   return async function terminateChannels() {
     const urls = [...urlsBySessionId.values()];
     urlsBySessionId.clear();
-    await Promise.all(
+    // The emulator refuses the request, or drops the socket, for a channel that is already closed.
+    await Promise.allSettled(
       urls.map(async url => {
         url.hostname = LOOPBACK_HOST;
         url.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1));
         url.searchParams.set('TYPE', 'terminate');
-        // A channel that the app has already closed answers with status 400.
         await (await fetch(url, { method: 'POST' })).text();
       }),
     );
