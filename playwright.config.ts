@@ -7,7 +7,8 @@ export default defineConfig({
   globalSetup: require.resolve('./tests/support/browser/globalSetup'),
   fullyParallel: true,
   workers: 2,
-  retries: 0,
+  // The emulator can miss a write that races a new listener. A retried test is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
