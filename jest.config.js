@@ -28,6 +28,7 @@ const nodeOptions = {
 const emulatorOptions = {
   ...nodeOptions,
   globalSetup: '<rootDir>/tests/support/jest/emulatorGlobalSetup.ts',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/emulatorSetup.js'],
 };
 
 module.exports = {

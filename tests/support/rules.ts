@@ -9,7 +9,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { buildTestProfile } from './factories';
-import { createUniqueId, readRules } from './testProject';
+import { clearDocuments, createUniqueId, readRules } from './testProject';
 
 export interface RulesHarness {
   /** Writes a document as the server does, past the rules. */
@@ -36,7 +36,7 @@ export function setUpRules(): RulesHarness {
       firestore: { rules: readRules() },
     });
   });
-  afterEach(() => environment.clearFirestore());
+  afterEach(() => clearDocuments(environment.projectId));
   afterAll(() => environment.cleanup());
 
   function seedDocument(path: string, data: DocumentData): Promise<void> {

@@ -37,11 +37,18 @@ export async function loadRules(projectId: string): Promise<void> {
   });
 }
 
-export async function clearProject(projectId: string): Promise<void> {
-  await Promise.all([
+export async function clearDocuments(projectId: string): Promise<void> {
+  const deleteDocuments = () =>
     requestEmulator('firestore', `${projectId}/databases/(default)/documents`, {
       method: 'DELETE',
-    }),
+    });
+  // The emulator answers 500 when it notifies a listener whose client has just disconnected.
+  await deleteDocuments().catch(deleteDocuments).catch(deleteDocuments);
+}
+
+export async function clearProject(projectId: string): Promise<void> {
+  await Promise.all([
+    clearDocuments(projectId),
     requestEmulator('auth', `${projectId}/accounts`, { method: 'DELETE' }),
   ]);
 }
