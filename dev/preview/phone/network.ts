@@ -6,8 +6,10 @@ const UNREACHABLE_URL = 'offline:request';
 
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    const notifyListener = (): void => listener(navigator.onLine && !isSwitchedOffline());
-    notifyListener();
+    // navigator.onLine is false on a machine with no network, where the stack is still reachable.
+    const notifyListener = ({ type }: Event): void =>
+      listener(type === 'online' && !isSwitchedOffline());
+    listener(!isSwitchedOffline());
     addEventListener('online', notifyListener);
     addEventListener('offline', notifyListener);
     return () => {
