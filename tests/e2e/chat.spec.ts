@@ -11,8 +11,13 @@ import {
 } from './pages/messaging';
 
 async function listStoredTexts({ firestore }: Backend, threadId: string): Promise<string[]> {
-  const messages = firestore.collection('messages').where('threadId', '==', threadId);
-  return (await messages.orderBy('sentAt').get()).docs.map(message => message.get('text'));
+  const { docs } = await firestore.collection('messages').where('threadId', '==', threadId).get();
+  // Sorted here, so that a test's query needs no index of its own.
+  return docs
+    .sort((first, second) =>
+      first.get('sentAt').valueOf().localeCompare(second.get('sentAt').valueOf()),
+    )
+    .map(message => message.get('text'));
 }
 
 test('acceptance 11: an offline message is pending, then delivered after reconnecting', async ({
