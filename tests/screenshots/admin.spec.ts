@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
+import { captureLoadStates } from '../support/loadStates';
+import { capture, expect, test } from '../support/screenshots';
 
 test('batches', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.kavita);
@@ -52,27 +53,9 @@ test('people', async ({ openDevice, t }) => {
   await capture(page, 'person-role');
 });
 
-test('loading', async ({ openDevice, t }) => {
-  const { page } = await openDevice(TEST_LOGINS.kavita);
-  await expect(page.getByRole('tablist')).toBeVisible();
-  await holdReads(page, /batches/);
-  await openTab(page, t('common.tabs.Batches'));
-  await capture(page, 'batches-loading');
-});
-
-test('error', async ({ openDevice, t }) => {
-  const { page } = await openDevice(TEST_LOGINS.kavita);
-  await expect(page.getByRole('tablist')).toBeVisible();
-  await failReads(page, /batches/);
-  await openTab(page, t('common.tabs.Batches'));
-  await expect(page.getByText(t('common.loadFailed')).last()).toBeVisible();
-  await capture(page, 'batches-error');
-});
-
-test('offline', async ({ openDevice, t }) => {
-  const device = await openDevice(TEST_LOGINS.kavita);
-  await expect(device.page.getByRole('tablist')).toBeVisible();
-  await device.goOffline();
-  await openTab(device.page, t('common.tabs.Batches'));
-  await capture(device.page, 'batches-offline');
+test('batches states', async ({ openDevice, t }) => {
+  await captureLoadStates(await openDevice(TEST_LOGINS.kavita), t, 'batches', {
+    openScreen: page => openTab(page, t('common.tabs.Batches')),
+    reads: /batches/,
+  });
 });

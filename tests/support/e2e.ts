@@ -18,7 +18,21 @@ export type OpenDevice = (
   options?: BrowserContextOptions,
 ) => Promise<Device>;
 
-export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backend }>({
+interface TestFixtures {
+  openDevice: OpenDevice;
+  /** The phone's text size setting. Chromium applies it only with `isMobile`. */
+  fontScale: number;
+}
+
+function setFontScale(fontScale: number): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`html { text-size-adjust: ${fontScale * 100}% !important; }`);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
+export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
+  fontScale: [1, { option: true }],
+
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, use) => {
@@ -29,7 +43,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
     { scope: 'worker' },
   ],
 
-  openDevice: async ({ browser }, use) => {
+  openDevice: async ({ browser, fontScale }, use) => {
     const contexts: BrowserContext[] = [];
     const devices: Device[] = [];
     const uncaughtErrors: string[] = [];
@@ -37,6 +51,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }, { backend: Backe
     await use(async (user, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await context.addInitScript(setFontScale, fontScale);
       context.on('weberror', event =>
         uncaughtErrors.push(event.error().stack || event.error().message),
       );

@@ -1,17 +1,17 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Language } from '@lamplight/domain';
 import type { Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { resources } from '../../src/locales';
-import { test as e2eTest } from './e2e';
+import { listViolations } from './browser/accessibility';
+import { expect, test as e2eTest } from './e2e';
 
 export { failReads, holdReads } from './browser/interceptReads';
-export { expect } from './e2e';
+export { expect };
 
-const SERIOUS_IMPACTS = ['serious', 'critical'];
-const MAX_REPORTED_HTML_LENGTH = 160;
+/** The other variants have the same roles, labels and colours. */
+const AXE_VARIANTS = ['light', 'dark'];
 const MAX_SETTLE_FRAME_COUNT = 5;
 
 export const test = e2eTest.extend<{ language: Language; t: TFunction }>({
@@ -53,27 +53,12 @@ async function saveSettledScreenshot(page: Page, file: string): Promise<void> {
   }
 }
 
-async function reportViolations(page: Page, name: string): Promise<void> {
-  // The disabled rules concern a web page's keyboard scrolling, which a phone app does not have.
-  const { violations } = await new AxeBuilder({ page })
-    .include('body')
-    // axe cannot run in the note viewer's frame, where scripts are off.
-    .exclude('iframe[sandbox]')
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  for (const { id, help, impact, nodes } of violations) {
-    if (SERIOUS_IMPACTS.includes(impact ?? '')) {
-      const elementText = nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '');
-      console.warn(`axe: ${name}: ${id} on ${nodes.length} elements. ${help}.`);
-      console.warn(`  ${elementText?.slice(0, MAX_REPORTED_HTML_LENGTH)}`);
-    }
-  }
-}
-
-/** Saves screenshots/<spec>/<name>-<variant>.png, and prints serious accessibility violations. */
+/** Saves screenshots/<spec>/<name>-<variant>.png. A serious axe violation fails the test. */
 export async function capture(page: Page, name: string): Promise<void> {
   const { file, project } = test.info();
   const relativePath = `${path.basename(file, '.spec.ts')}/${name}-${project.name}.png`;
   await saveSettledScreenshot(page, path.join(ROOT_DIRECTORY, 'screenshots', relativePath));
-  await reportViolations(page, relativePath);
+  if (AXE_VARIANTS.includes(project.name)) {
+    expect.soft(await listViolations(page), `axe violations in ${relativePath}`).toEqual([]);
+  }
 }
