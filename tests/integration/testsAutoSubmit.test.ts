@@ -10,6 +10,18 @@ jest.mock('firebase-functions/logger');
 const backend = setUpBackend();
 const { clock } = backend;
 
+async function createExpiredAttempts(attemptCount) {
+  const { batch, test } = await createTestScenario(backend);
+  const students = await backend.createStudents(batch, attemptCount);
+  const inputs = students.map(student => ({ student, startedAt: test.opensAt, submittedAt: null }));
+  await storeAttempts(backend.firestore, test, inputs);
+}
+
+async function countAutoSubmitted() {
+  const query = backend.firestore.collection('attempts').where('status', '==', 'auto_submitted');
+  return (await query.count().get()).data().count;
+}
+
 describe('finalizeExpiredAttempts', () => {
   const runSweep = () => backend.runSweep('finalizeExpiredAttempts');
 
@@ -73,20 +85,24 @@ describe('finalizeExpiredAttempts', () => {
   });
 
   it('finalizes more attempts than one page holds', async () => {
-    const { batch, test } = await createTestScenario(backend);
-    const students = await backend.createStudents(batch, 501);
-    const inputs = students.map(student => ({
-      student,
-      startedAt: test.opensAt,
-      submittedAt: null,
-    }));
-    await storeAttempts(backend.firestore, test, inputs);
+    await createExpiredAttempts(501);
 
     await runSweep();
 
-    const finalized = backend.firestore
-      .collection('attempts')
-      .where('status', '==', 'auto_submitted');
-    expect((await finalized.count().get()).data().count).toBe(501);
+    expect(await countAutoSubmitted()).toBe(501);
+  });
+
+  it('leaves an attempt that a transaction has locked to the next run', async () => {
+    // BulkWriter sends a batch of 20 writes before it is closed.
+    await createExpiredAttempts(20);
+    const { docs } = await backend.firestore.collection('attempts').limit(1).get();
+    await backend.firestore.runTransaction(async transaction => {
+      await transaction.get(docs[0].ref);
+      await runSweep();
+    });
+
+    await runSweep();
+
+    expect(await countAutoSubmitted()).toBe(20);
   });
 });

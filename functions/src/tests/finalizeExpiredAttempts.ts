@@ -12,6 +12,8 @@ import { createFinalization } from './finalization';
 import { getPaper } from './paper';
 
 const PAGE_SIZE = 500;
+/** A submission or a last answer changed the attempt, or holds its lock. */
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
 
 async function autoSubmitTestAttempts(
   firestore: Firestore,
@@ -21,14 +23,15 @@ async function autoSubmitTestAttempts(
   const paper = await getPaper(firestore, testId);
   // Each write succeeds or fails by itself. The page size already bounds the rate.
   const bulkWriter = firestore.bulkWriter({ throttling: false });
+  // The next run is the retry. close() can wait forever for a write that BulkWriter retries itself.
+  bulkWriter.onWriteError(() => false);
   for (const snapshot of snapshots) {
     const attempt = toDocument<Attempt>(snapshot);
     const finalization = createFinalization(attempt, paper, attempt.deadline);
     bulkWriter
       .update(snapshot.ref, finalization, { lastUpdateTime: snapshot.updateTime })
       .catch(error => {
-        // A submission or a last answer won the race. The next run reads the attempt again.
-        if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+        if (!CONFLICT_CODES.includes(error.code)) {
           logError(`auto-submit failed for attempt ${attempt.id}`, error);
         }
       });
