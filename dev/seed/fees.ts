@@ -77,13 +77,17 @@ async function seedTuition(context: SeedContext, batchId: string): Promise<void>
   }
 }
 
-/** Rohan has an overdue and a cancelled invoice. Zoya has a failed payment, and has paid one twice. */
+/**
+ * Rohan has an overdue and a cancelled invoice. Zoya has a failed payment, has paid one invoice
+ * twice, and has paid one at the office.
+ */
 async function seedExceptions(context: SeedContext): Promise<void> {
   const { rohan, zoya, kavita } = TEST_LOGINS;
   const issues = [
     [rohan.id, 'rohan-books', 'Printed notes, set of 6', 185_050, -3],
     [rohan.id, 'rohan-lab', 'Skills lab workshop', 120_000, 2],
     [zoya.id, 'zoya-mocks', 'Mains mock series', 99_900, 6],
+    [zoya.id, 'zoya-uniform', 'Clinical uniform', 140_000, 5],
   ] as const;
   for (const [id, issueId, description, amountPaise, dueInDays] of issues) {
     const recipient = { type: 'student', id } as const;
@@ -95,6 +99,11 @@ async function seedExceptions(context: SeedContext): Promise<void> {
     invoiceId: getInvoiceId('rohan-lab', rohan.id),
   });
   const studentId = zoya.id;
+  await context.invokeAs(kavita, 'settleInvoice', {
+    invoiceId: getInvoiceId('zoya-uniform', studentId),
+    method: 'upi',
+    reference: '401122873645',
+  });
   await reportPayments(context, { issueId: 'zoya-mocks', studentId }, ['succeeded', 'succeeded']);
   const tuitionIssueId = `${MORNING_BATCH_ID}-current-tuition`;
   await reportPayments(context, { issueId: tuitionIssueId, studentId }, ['failed']);

@@ -174,6 +174,16 @@ describe("a deleted student's invoice", () => {
     expect(await listInvoices(backend)).toMatchObject([{ description: 'Hostel fee, …' }]);
   });
 
+  it('loses the reference of its settlement', async () => {
+    const { admin, student, invoiceId } = await createInvoiceScenario(backend);
+    const settlement = { method: 'upi', reference: '9812345678@upi' } as const;
+    await backend.invokeAs(admin, 'settleInvoice', { invoiceId, ...settlement });
+    await deleteUser(student);
+    expect(await listInvoices(backend)).toMatchObject([
+      { settlement: { method: 'upi', reference: '' } },
+    ]);
+  });
+
   it('is paid by a late webhook, which writes nothing of the student', async () => {
     const { student, createOrder } = await createInvoiceScenario(backend);
     const order = await createOrder();

@@ -3,11 +3,18 @@ import type { Invoice, InvoiceStatus } from './types';
 
 const RECEIPT_NUMBER_LENGTH = 6;
 
-/** An open invoice is still owed: it can be paid or cancelled. */
+/** An open invoice is still owed: it can be paid, settled or cancelled. */
 export const OPEN_INVOICE_STATUSES: readonly InvoiceStatus[] = ['unpaid', 'pending', 'failed'];
 
 export function isInvoiceOpen({ status }: Pick<Invoice, 'status'>): boolean {
   return OPEN_INVOICE_STATUSES.includes(status);
+}
+
+/** The institute has received the money, and the invoice has a receipt. */
+export const COLLECTED_INVOICE_STATUSES: readonly InvoiceStatus[] = ['paid', 'settled'];
+
+export function isInvoiceCollected({ status }: Pick<Invoice, 'status'>): boolean {
+  return COLLECTED_INVOICE_STATUSES.includes(status);
 }
 
 export function isInvoiceOverdue(

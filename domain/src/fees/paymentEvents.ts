@@ -1,3 +1,4 @@
+import { isInvoiceCollected } from './invoices';
 import type { Invoice, PaymentEvent, RefundReason } from './types';
 
 export type PaymentEffect =
@@ -17,7 +18,7 @@ export function getPaymentEffect(invoice: InvoiceState, event: PaymentEvent): Pa
   if (invoice.paymentId === event.paymentId) {
     return { type: 'none' };
   }
-  if (invoice.status === 'paid') {
+  if (isInvoiceCollected(invoice)) {
     return { type: 'flag_refund', reason: 'already_paid' };
   }
   if (invoice.status === 'cancelled') {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createOptionalTextSchema,
   createRequiredTextSchema,
   documentIdSchema,
   epochMsSchema,
@@ -7,9 +8,11 @@ import {
 } from '../validation';
 import { PAISE_PER_RUPEE, parseRupees } from './amounts';
 import { getDueDayEnd } from './invoices';
+import { SETTLEMENT_METHODS } from './types';
 
 const MIN_INVOICE_PAISE = PAISE_PER_RUPEE;
 const MAX_INVOICE_PAISE = 1_000_000 * PAISE_PER_RUPEE;
+const MAX_REFERENCE_LENGTH = 60;
 
 const amountPaiseSchema = z
   .number({ message: 'amount_invalid' })
@@ -42,3 +45,8 @@ export const invoiceFormSchema = invoiceIssueSchema
     amount: z.string().trim().min(1, 'required').transform(parseRupees).pipe(amountPaiseSchema),
   })
   .transform(({ amount, ...fields }) => ({ ...fields, amountPaise: amount }));
+
+export const settlementSchema = z.object({
+  method: z.enum(SETTLEMENT_METHODS),
+  reference: createOptionalTextSchema(MAX_REFERENCE_LENGTH),
+});

@@ -1,4 +1,14 @@
-export type InvoiceStatus = 'unpaid' | 'pending' | 'paid' | 'failed' | 'cancelled';
+/** `paid` is confirmed by the vendor's webhook. `settled` is recorded by an admin. */
+export type InvoiceStatus = 'unpaid' | 'pending' | 'paid' | 'settled' | 'failed' | 'cancelled';
+
+export const SETTLEMENT_METHODS = ['cash', 'upi', 'bank_transfer', 'cheque'] as const;
+
+/** A payment that the institute received without the payment vendor. */
+export interface Settlement {
+  method: (typeof SETTLEMENT_METHODS)[number];
+  /** A transaction or cheque number. Can be empty. */
+  reference: string;
+}
 
 /** Both fields are null once the student's data is deleted. */
 interface BilledStudent {
@@ -22,10 +32,13 @@ export interface Invoice extends BilledStudent {
   /** The latest order, or the order that paid the invoice. */
   orderId: string | null;
   cancelledAt: number | null;
-  // Null until the invoice is paid.
+  // Null unless the invoice is paid or settled.
   paidAt: number | null;
-  paymentId: string | null;
   receiptNumber: number | null;
+  /** The vendor's ID. Null unless the invoice is paid. */
+  paymentId: string | null;
+  /** Present only while the invoice is settled. */
+  settlement?: Settlement;
 }
 
 /** What the vendor's sheet needs to collect one amount. */
@@ -57,7 +70,7 @@ export interface PaymentEvent {
 
 export type RefundReason = 'already_paid' | 'invoice_cancelled' | 'wrong_amount';
 
-/** `refunds/{paymentId}`: a successful payment that did not settle its invoice. */
+/** `refunds/{paymentId}`: a successful payment that did not pay its invoice. */
 export interface Refund extends BilledStudent {
   id: string;
   invoiceId: string;

@@ -14,11 +14,13 @@ function anonymizeInvoice(firestore: Firestore, reference: DocumentReference): P
     const orders = await queryRelated('paymentOrders');
     const refunds = await queryRelated('refunds');
 
-    const { id: _id, description, studentName, ...fields } = invoice;
+    const { id: _id, description, studentName, settlement, ...fields } = invoice;
     const isPersonal = invoice.batchName === null && studentName !== null;
     const newReference = reference.parent.doc();
     transaction.create(newReference, {
       ...fields,
+      // A reference is free text, and a UPI ID often holds a phone number.
+      ...(settlement && { settlement: { ...settlement, reference: '' } }),
       studentId: null,
       studentName: null,
       description: isPersonal ? redactName(description, studentName) : description,

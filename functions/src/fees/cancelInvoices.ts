@@ -4,7 +4,7 @@ import { getDocument, listDocumentsByReference } from '../common/documents';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
 import {
-  assertNotPaid,
+  assertNotCollected,
   getInvoiceReference,
   INVOICES_PER_TRANSACTION,
   queryIssue,
@@ -30,11 +30,11 @@ export const cancelInvoice: CallableHandler<'cancelInvoice'> = (context, { invoi
   context.firestore.runTransaction(async transaction => {
     const reference = getInvoiceReference(context.firestore, invoiceId);
     const invoice = await getDocument<Invoice>(reference, transaction);
-    assertNotPaid(invoice);
+    assertNotCollected(invoice);
     cancelOpenInvoices(context, transaction, [invoice]);
   });
 
-/** Cancels the invoices that were issued together, apart from those that are paid. */
+/** Cancels the invoices that were issued together, apart from those that are collected. */
 export const cancelIssue: CallableHandler<'cancelIssue'> = async (context, { issueId }) => {
   const { firestore } = context;
   const { docs } = await queryIssue(firestore, issueId).select().get();

@@ -2,7 +2,7 @@ import { AppError, type Checkout, type Invoice, type PaymentOrder } from '@lampl
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getDocument, type Stored } from '../common/documents';
 import type { CallableHandler, CallerContext } from '../common/types';
-import { assertNotPaid, getInvoiceReference } from './invoiceDocuments';
+import { assertOpen, getInvoiceReference } from './invoiceDocuments';
 
 async function getPayableInvoice(
   { firestore, caller }: CallerContext,
@@ -14,10 +14,7 @@ async function getPayableInvoice(
   if (![caller.id, ...caller.wardIds].some(studentId => studentId === invoice.studentId)) {
     throw new AppError('permission_denied', `user ${caller.id} may not pay invoice ${invoiceId}`);
   }
-  assertNotPaid(invoice);
-  if (invoice.status === 'cancelled') {
-    throw new AppError('invoice_cancelled', `invoice ${invoiceId} is cancelled`);
-  }
+  assertOpen(invoice);
   return invoice;
 }
 

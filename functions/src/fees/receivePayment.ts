@@ -8,26 +8,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Webhook } from '../common/createWebhookEndpoint';
 import { getDocument } from '../common/documents';
 import type { Dependencies } from '../dependencies';
-import { enqueueNotification } from '../notifications/enqueueNotification';
 import { getInvoiceReference } from './invoiceDocuments';
-import { flagRefund } from './refunds';
-
-function notifyPayers(
-  dependencies: Dependencies,
-  transaction: Transaction,
-  { id, studentId, description, amountPaise }: Invoice,
-  { outcome, orderId }: PaymentEvent,
-): void {
-  if (studentId === null) {
-    return;
-  }
-  const kind = `payment_${outcome}` as const;
-  enqueueNotification(dependencies, transaction, {
-    id: `${kind}_${orderId}`,
-    audience: { type: 'students_and_parents', studentIds: [studentId] },
-    content: { kind, refId: id, title: description, amountPaise },
-  });
-}
+import { allocateReceiptNumber, notifyPayers } from './receipts';
+import { flagRefund, getRefundReference } from './refunds';
 
 async function markPaid(
   { firestore, getCurrentTime }: Dependencies,
@@ -35,9 +18,7 @@ async function markPaid(
   invoice: Invoice,
   { orderId, paymentId }: PaymentEvent,
 ): Promise<void> {
-  const counterReference = firestore.doc('counters/receipts');
-  const receiptNumber = ((await transaction.get(counterReference)).get('value') ?? 0) + 1;
-  transaction.set(counterReference, { value: receiptNumber });
+  const receiptNumber = await allocateReceiptNumber(firestore, transaction);
   transaction.update(getInvoiceReference(firestore, invoice.id), {
     status: 'paid',
     paidAt: getCurrentTime(),
@@ -59,6 +40,10 @@ export async function handlePaymentWebhook(
   }
 
   await firestore.runTransaction(async transaction => {
+    // A payment that is flagged for refund must not also pay an invoice that was reopened since.
+    if ((await transaction.get(getRefundReference(firestore, event.paymentId))).exists) {
+      return;
+    }
     const orderReference = firestore.doc(`paymentOrders/${event.orderId}`);
     const { invoiceId } = await getDocument<PaymentOrder>(orderReference, transaction);
     const invoiceReference = getInvoiceReference(firestore, invoiceId);
@@ -68,14 +53,14 @@ export async function handlePaymentWebhook(
     switch (effect.type) {
       case 'mark_paid':
         await markPaid(dependencies, transaction, invoice, event);
-        notifyPayers(dependencies, transaction, invoice, event);
+        notifyPayers(dependencies, transaction, invoice, event.outcome, event.orderId);
         break;
       case 'mark_failed':
         transaction.update(invoiceReference, { status: 'failed' } satisfies Partial<Invoice>);
-        notifyPayers(dependencies, transaction, invoice, event);
+        notifyPayers(dependencies, transaction, invoice, event.outcome, event.orderId);
         break;
       case 'flag_refund':
-        await flagRefund(dependencies, transaction, invoice, event, effect.reason);
+        flagRefund(dependencies, transaction, invoice, event, effect.reason);
         break;
     }
   });

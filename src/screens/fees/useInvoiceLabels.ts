@@ -1,4 +1,10 @@
-import { isInvoiceOverdue, MINUTE_MS, type Invoice, type InvoiceStatus } from '@lamplight/domain';
+import {
+  isInvoiceOpen,
+  isInvoiceOverdue,
+  MINUTE_MS,
+  type Invoice,
+  type InvoiceStatus,
+} from '@lamplight/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -18,6 +24,7 @@ const STATUS_STYLES: Record<DisplayStatus, { icon: IconType; tone: Tone }> = {
   pending: { icon: Hourglass, tone: 'info' },
   failed: { icon: CircleAlert, tone: 'error' },
   paid: { icon: CircleCheck, tone: 'success' },
+  settled: { icon: CircleCheck, tone: 'success' },
   cancelled: { icon: Ban, tone: 'neutral' },
 };
 
@@ -39,7 +46,8 @@ export function useInvoiceLabels(invoice: Invoice): InvoiceLabels {
   const displayStatus = status === 'unpaid' && isOverdue ? 'overdue' : status;
 
   const openDateKind = isOverdue ? 'overdue' : 'due';
-  const dateKind = status === 'paid' || status === 'cancelled' ? status : openDateKind;
+  const closedDateKind = status === 'cancelled' ? 'cancelled' : 'paid';
+  const dateKind = isInvoiceOpen(invoice) ? openDateKind : closedDateKind;
   return {
     ...STATUS_STYLES[displayStatus],
     displayStatus,

@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -15,20 +14,19 @@ import {
   SectionHeader,
 } from '../../components';
 import { useAppScope } from '../../hooks/useAppScope';
-import { useSignOut } from '../../hooks/useSignOut';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { THEME_PREFERENCES } from '../../store/settingsStore';
 import { MaterialStorageRow } from '../material/MaterialStorageRow';
 import { DeletionRow } from './DeletionRow';
 import { LanguagePills } from './LanguagePills';
+import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const { settingsStore } = useAppScope();
   const selectedTheme = useStore(settingsStore, state => state.themePreference);
   const { role } = useProfile();
-  const signOut = useSignOut();
 
   return (
     <Screen header={<ScreenHeader title={t('settings.links.Settings')} />}>
@@ -60,13 +58,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </RowGroup>
         <SectionHeader title={t('settings.account')} />
         <RowGroup>
-          <ListRow
-            icon={LogOut}
-            tone="neutral"
-            title={t('auth.signOut.action')}
-            trailing={null}
-            onPress={signOut.run}
-          />
+          <SignOutRow />
           <DeletionRow />
         </RowGroup>
       </ScrollContent>

@@ -1,4 +1,9 @@
-import { OPEN_INVOICE_STATUSES, type Invoice, type Refund } from '@lamplight/domain';
+import {
+  COLLECTED_INVOICE_STATUSES,
+  OPEN_INVOICE_STATUSES,
+  type Invoice,
+  type Refund,
+} from '@lamplight/domain';
 import {
   collection,
   count,
@@ -19,7 +24,7 @@ import { subscribeToDocument, subscribeToQuery } from './reads';
 
 const MAX_INVOICE_REFUND_COUNT = 10;
 
-/** Open invoices come by due date, and the others latest first. */
+/** Open invoices come by due date, and the others latest first. `paid` includes settled ones. */
 export type InvoiceFilter = 'due' | 'paid' | 'cancelled';
 
 export interface AmountTotal {
@@ -47,11 +52,11 @@ export interface InvoiceService {
 }
 
 const IS_OPEN = where('status', 'in', OPEN_INVOICE_STATUSES);
-const IS_PAID = where('status', '==', 'paid');
+const IS_COLLECTED = where('status', 'in', COLLECTED_INVOICE_STATUSES);
 
 const FILTER_CONSTRAINTS: Record<InvoiceFilter, QueryConstraint[]> = {
   due: [IS_OPEN, orderBy('dueAt')],
-  paid: [IS_PAID, orderBy('paidAt', 'desc')],
+  paid: [IS_COLLECTED, orderBy('paidAt', 'desc')],
   cancelled: [where('status', '==', 'cancelled'), orderBy('cancelledAt', 'desc')],
 };
 
@@ -116,7 +121,7 @@ export function createInvoiceService({ firestore }: FirebaseClient): InvoiceServ
       fetchTotal(query(invoices, IS_OPEN, where('dueAt', '<', dueBefore))),
 
     fetchCollectedTotal: paidSince =>
-      fetchTotal(query(invoices, IS_PAID, where('paidAt', '>=', paidSince))),
+      fetchTotal(query(invoices, IS_COLLECTED, where('paidAt', '>=', paidSince))),
 
     fetchRefundTotal: () => fetchTotal(query(refunds, where('isRefunded', '==', false))),
   };

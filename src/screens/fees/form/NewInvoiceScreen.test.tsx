@@ -54,3 +54,17 @@ it('repeats the issueId after a timeout', async () => {
   });
   expect(requests[1].issueId).toBe(requests[0].issueId);
 });
+
+it('asks before billing a batch that has not loaded yet', async () => {
+  const neverLoad = () => () => () => undefined;
+  await renderWithServices(<NewInvoiceScreen route={{ params: { batchId: 'morning' } }} />, {
+    services: { batches: { subscribeToBatch: neverLoad, subscribeToAllBatches: neverLoad } },
+    profile: { role: 'admin' },
+  });
+  fireEvent.changeText(screen.getByLabelText('What is it for?'), 'Books');
+  fireEvent.changeText(screen.getByLabelText('Amount for each student'), '4500');
+
+  pressIssue();
+
+  expect(await screen.findByText('Issue to the whole batch?')).toBeOnTheScreen();
+});

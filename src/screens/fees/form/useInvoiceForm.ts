@@ -54,11 +54,16 @@ export function useInvoiceForm(initialRecipient: InvoiceRecipient | null): Invoi
   const recipientSummary = useRecipient(useWatch({ control, name: 'recipient' }));
   const releaseGuard = useDiscardGuard(formState.isDirty);
 
-  function confirmBatchIssue(request: InvoiceRequest, batch: RecipientSummary): Promise<boolean> {
+  // On a slow connection the form can be submitted before the batch has loaded.
+  function confirmBatchIssue(request: InvoiceRequest): Promise<boolean> {
     return confirmAction({
-      title: t('fees.form.confirmTitle', { name: batch.name }),
+      title: t('fees.form.confirmTitle', {
+        name: recipientSummary?.name ?? t('fees.form.wholeBatch'),
+      }),
       message: t('fees.form.confirmMessage', {
-        students: t('fees.form.studentCount', { count: batch.studentCount }),
+        students: recipientSummary
+          ? t('fees.form.studentCount', { count: recipientSummary.studentCount })
+          : t('fees.form.allStudents'),
         amount: formatRupees(request.amountPaise),
         description: request.description,
         date: formatDate(request.dueAt),
@@ -68,8 +73,7 @@ export function useInvoiceForm(initialRecipient: InvoiceRecipient | null): Invoi
   }
 
   const issueInvoices = useAction(async (request: InvoiceRequest) => {
-    const batch = request.recipient.type === 'batch' ? recipientSummary : null;
-    if (batch && !(await confirmBatchIssue(request, batch))) {
+    if (request.recipient.type === 'batch' && !(await confirmBatchIssue(request))) {
       return;
     }
     const { invoiceCount } = await callFunction('issueInvoices', request);

@@ -1,5 +1,6 @@
 import { formatRupees, isInvoiceOpen, type Invoice } from '@lamplight/domain';
 import Ban from 'lucide-react-native/icons/ban';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -17,13 +18,15 @@ export function AdminInvoiceActions({ invoice }: { invoice: Invoice }): ReactNod
   const { callFunction } = useServices();
   const { id: invoiceId, issueId, studentId, batchName, description } = invoice;
   const isOpen = isInvoiceOpen(invoice);
+  const isSettled = invoice.status === 'settled';
+  const amount = formatRupees(invoice.amountPaise);
   const dialogOptions = { cancelLabel: t('fees.cancel.keep'), isDestructive: true };
 
   const cancelInvoice = useAction(async () => {
     const isConfirmed = await confirmAction({
       ...dialogOptions,
       title: t('fees.cancel.title'),
-      message: t('fees.cancel.message', { amount: formatRupees(invoice.amountPaise) }),
+      message: t('fees.cancel.message', { amount }),
       confirmLabel: t('fees.cancel.action'),
     });
     if (isConfirmed) {
@@ -45,13 +48,26 @@ export function AdminInvoiceActions({ invoice }: { invoice: Invoice }): ReactNod
     }
   });
 
-  if (studentId === null && !isOpen) {
+  const undoSettlement = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      ...dialogOptions,
+      title: t('fees.settle.undoTitle'),
+      message: t('fees.settle.undoMessage', { amount }),
+      confirmLabel: t('fees.settle.undo'),
+    });
+    if (isConfirmed) {
+      await callFunction('undoSettlement', { invoiceId });
+      showToast(t('fees.settle.undone'));
+    }
+  });
+
+  if (studentId === null && !isOpen && !isSettled) {
     return null;
   }
-  const cancelRowProps = {
+  const destructiveRowProps = {
     tone: 'error',
     trailing: null,
-    isDisabled: cancelInvoice.isPending || cancelIssue.isPending,
+    isDisabled: cancelInvoice.isPending || cancelIssue.isPending || undoSettlement.isPending,
   } as const;
   return (
     <RowGroup>
@@ -65,7 +81,7 @@ export function AdminInvoiceActions({ invoice }: { invoice: Invoice }): ReactNod
       )}
       {isOpen && (
         <ListRow
-          {...cancelRowProps}
+          {...destructiveRowProps}
           icon={Ban}
           title={t('fees.cancel.action')}
           onPress={cancelInvoice.run}
@@ -73,10 +89,18 @@ export function AdminInvoiceActions({ invoice }: { invoice: Invoice }): ReactNod
       )}
       {isOpen && batchName !== null && (
         <ListRow
-          {...cancelRowProps}
+          {...destructiveRowProps}
           icon={Users}
           title={t('fees.cancel.issueAction')}
           onPress={cancelIssue.run}
+        />
+      )}
+      {isSettled && (
+        <ListRow
+          {...destructiveRowProps}
+          icon={RotateCcw}
+          title={t('fees.settle.undo')}
+          onPress={undoSettlement.run}
         />
       )}
     </RowGroup>

@@ -25,7 +25,7 @@ interface PaymentNoticeProps {
 export function PaymentNotice({ invoice, payment }: PaymentNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { status, orderId } = invoice;
-  if (status === 'paid' || payment.isPending) {
+  if (status === 'paid' || status === 'settled' || payment.isPending) {
     return null;
   }
   if (status === 'unpaid' || (payment.error && status !== 'cancelled')) {

@@ -1,4 +1,4 @@
-import { isInvoiceOpen } from '@lamplight/domain';
+import { isInvoiceCollected, isInvoiceOpen, type Invoice } from '@lamplight/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,7 @@ import { AdminInvoiceActions } from './AdminInvoiceActions';
 import { CheckoutButton, ShareReceiptButton } from './invoiceButtons';
 import { PaymentNotice, RefundNotices } from './InvoiceNotices';
 import { InvoiceDetails, InvoiceSummary } from './InvoiceSummary';
+import { SettleButton } from './SettleButton';
 import { usePayment } from './usePayment';
 
 export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
@@ -32,22 +33,26 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
   const payment = usePayment(invoiceId, shouldStartPayment);
 
   const loadedInvoice = getLoadedData(state);
-  const isPaid = loadedInvoice?.status === 'paid';
-  const canPay = loadedInvoice && !isAdmin && isInvoiceOpen(loadedInvoice);
+  const hasReceipt = loadedInvoice && isInvoiceCollected(loadedInvoice);
+
+  function renderFooter(invoice: Invoice): ReactNode {
+    if (!isInvoiceOpen(invoice)) {
+      return hasReceipt && <ShareReceiptButton invoice={invoice} />;
+    }
+    return isAdmin ? (
+      <SettleButton invoice={invoice} />
+    ) : (
+      <CheckoutButton invoice={invoice} payment={payment} />
+    );
+  }
 
   return (
     <Screen
       header={
-        <ScreenHeader title={t(isPaid ? 'fees.invoice.receiptTitle' : 'fees.invoice.title')} />
+        <ScreenHeader title={t(hasReceipt ? 'fees.invoice.receiptTitle' : 'fees.invoice.title')} />
       }
       offlineMessage={t('fees.invoice.offline')}
-      footer={
-        canPay ? (
-          <CheckoutButton invoice={loadedInvoice} payment={payment} />
-        ) : (
-          isPaid && <ShareReceiptButton invoice={loadedInvoice} />
-        )
-      }
+      footer={loadedInvoice && renderFooter(loadedInvoice)}
     >
       <ScrollContent>
         <StateView
@@ -66,7 +71,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactNode {
               <RefundNotices invoice={invoice} />
               <InvoiceDetails invoice={invoice} />
               {isAdmin && <AdminInvoiceActions invoice={invoice} />}
-              {canPay && (
+              {!isAdmin && isInvoiceOpen(invoice) && (
                 <Row justify="center">
                   <IconLabel icon={ShieldCheck} label={t('fees.invoice.secureHint')} />
                 </Row>

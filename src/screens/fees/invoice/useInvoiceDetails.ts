@@ -11,7 +11,7 @@ export interface InvoiceDetail {
 export function useInvoiceDetails(invoice: Invoice): InvoiceDetail[] {
   const { t } = useTranslation();
   const { formatPattern, formatTime } = useFormatters();
-  const { receiptNumber, paidAt, cancelledAt } = invoice;
+  const { receiptNumber, paidAt, cancelledAt, settlement } = invoice;
   const formatFullDate = (time: number) => formatPattern(time, 'd MMM yyyy');
 
   const fields = [
@@ -23,8 +23,10 @@ export function useInvoiceDetails(invoice: Invoice): InvoiceDetail[] {
     ['paidOn', paidAt === null ? null : `${formatFullDate(paidAt)}, ${formatTime(paidAt)}`],
     ['cancelledOn', cancelledAt === null ? null : formatFullDate(cancelledAt)],
     ['paymentId', invoice.paymentId],
+    ['method', settlement && t(`fees.settle.methods.${settlement.method}`)],
+    ['reference', settlement?.reference],
   ] as const;
   return fields.flatMap(([name, value]) =>
-    value === null ? [] : [{ label: t(`fees.invoice.fields.${name}`), value }],
+    value ? [{ label: t(`fees.invoice.fields.${name}`), value }] : [],
   );
 }
