@@ -1,4 +1,5 @@
 import type { Attempt } from '@lamplight/domain';
+import { propagateName } from '../../functions/src/accounts/propagateName';
 import { eraseUserFromPerformance } from '../../functions/src/performance/eraseUser';
 import { rebuildStandings } from '../../functions/src/performance/rebuildStandings';
 import { storeTestScores } from '../../functions/src/performance/storeTestScores';
@@ -208,6 +209,66 @@ describe('a regrade', () => {
     await rebuildStandings(firestore, batch.id, [test.id]);
     expect(await getOverallRows()).toMatchObject(ROWS_AFTER_REGRADE);
     expect(await getOverallRank(asha)).toBe(2);
+  });
+});
+
+describe('a change of enrolments', () => {
+  async function changeEnrolment(
+    name: 'enrolStudent' | 'unenrolStudent',
+    batch: { id: string },
+    student: { id: string },
+  ) {
+    const request = { batchId: batch.id, studentId: student.id };
+    await backend.invokeAs(await backend.createUser('admin'), name, request);
+  }
+
+  it("shows a student's new name on the overall leaderboard", async () => {
+    const { asha, getOverallRows } = await createScenario();
+    await runSweep();
+    await firestore.doc(`users/${asha.id}`).update({ name: 'Asha Nair' });
+    await propagateName(backend, asha.id);
+    await runSweep();
+    expect(await getOverallRows()).toMatchObject([{ name: 'Asha N.' }, { name: 'Zoya K.' }]);
+  });
+
+  it('removes an unenrolled student from the overall leaderboard', async () => {
+    const { asha, batch, getOverallRows } = await createScenario();
+    await runSweep();
+    await changeEnrolment('unenrolStudent', batch, asha);
+    await runSweep();
+    expect(await getOverallRows()).toMatchObject([{ rank: 1, name: 'Zoya K.' }]);
+  });
+
+  it('restores the rank of a student who is enrolled again', async () => {
+    const { asha, batch, getOverallRank } = await createScenario();
+    await runSweep();
+    await changeEnrolment('unenrolStudent', batch, asha);
+    await changeEnrolment('enrolStudent', batch, asha);
+    await runSweep();
+    expect(await getOverallRank(asha)).toBe(1);
+  });
+
+  it('is not undone by a run that has already read the enrolments', async () => {
+    const { asha, batch, getOverallRank } = await createScenario();
+    interruptAfter('listBatchEnrolments', () => changeEnrolment('unenrolStudent', batch, asha));
+    await runSweep();
+    expect(await getOverallRank(asha)).toBeUndefined();
+  });
+
+  it('causes one rebuild', async () => {
+    const { asha, batch } = await createScenario();
+    await changeEnrolment('unenrolStudent', batch, asha);
+    await runSweep();
+    const listBatchEnrolments = jest.spyOn(queries, 'listBatchEnrolments');
+    await runSweep();
+    expect(listBatchEnrolments).not.toHaveBeenCalled();
+  });
+
+  it('builds no leaderboard for a batch without a ranked test', async () => {
+    const batch = await backend.createBatch();
+    await changeEnrolment('enrolStudent', batch, await backend.createUser('student'));
+    await runSweep();
+    expect((await firestore.doc(`leaderboards/${batch.id}`).get()).exists).toBe(false);
   });
 });
 

@@ -18,8 +18,8 @@ export const RECENT_RESULT_COUNT = 8;
 export const ATTENTION_TEST_COUNT = 3;
 export const MIN_PERCENTILE_DROP = 15;
 
-/** One student's totals, accumulated from the oldest test to the latest. */
-interface Tally
+/** Accumulated from the oldest test to the latest. */
+interface StudentTotals
   extends
     Enrolment,
     Pick<StudentRank, 'testCount' | 'personalBest' | 'lastTestAt' | 'recentResults'> {
@@ -34,7 +34,7 @@ export interface BatchStandings {
   studentRanks: StudentRank[];
 }
 
-function createTally(enrolment: Enrolment): Tally {
+function createStudentTotals(enrolment: Enrolment): StudentTotals {
   return {
     ...enrolment,
     scoreUnits: 0,
@@ -47,14 +47,14 @@ function createTally(enrolment: Enrolment): Tally {
 }
 
 function addTestScores(
-  tallies: Map<string | null, Tally>,
+  totalsByStudentId: Map<string | null, StudentTotals>,
   { test, studentIds, scoreUnits: allScoreUnits }: TestScores,
 ): void {
   // The scores are stored in descending order, so the ranks keep their indexes.
   const ranks = rankAttempts(allScoreUnits.map(scoreUnits => ({ id: test.id, scoreUnits })));
   for (const [index, studentId] of studentIds.entries()) {
-    const tally = tallies.get(studentId);
-    if (tally === undefined) {
+    const totals = totalsByStudentId.get(studentId);
+    if (totals === undefined) {
       continue;
     }
     const scoreUnits = allScoreUnits[index]!;
@@ -62,16 +62,16 @@ function addTestScores(
     const score = toMarks(scoreUnits);
     const scorePercentage = calculateScorePercentage(score, test.totalMarks);
 
-    tally.scoreUnits += scoreUnits;
-    tally.percentageSum += scorePercentage;
-    tally.testCount += 1;
-    tally.lastTestAt = test.closesAt;
-    tally.recentResults = [
-      ...tally.recentResults.slice(1 - RECENT_RESULT_COUNT),
+    totals.scoreUnits += scoreUnits;
+    totals.percentageSum += scorePercentage;
+    totals.testCount += 1;
+    totals.lastTestAt = test.closesAt;
+    totals.recentResults = [
+      ...totals.recentResults.slice(1 - RECENT_RESULT_COUNT),
       { testId: test.id, score, rank, percentile },
     ];
-    if (scorePercentage > (tally.personalBest?.scorePercentage ?? -Infinity)) {
-      tally.personalBest = { testId: test.id, scorePercentage };
+    if (scorePercentage > (totals.personalBest?.scorePercentage ?? -Infinity)) {
+      totals.personalBest = { testId: test.id, scorePercentage };
     }
   }
 }
@@ -98,14 +98,14 @@ function calculatePercentileDrop(
 }
 
 function toStudentRank(
-  tally: Tally,
+  totals: StudentTotals,
   rank: number | null,
   latestTests: readonly RankedTest[],
 ): StudentRank {
-  const { batchId, studentId, studentName, testCount, recentResults } = tally;
+  const { batchId, studentId, studentName, testCount, recentResults } = totals;
   const missedTests = latestTests.filter(
     test =>
-      tally.enrolledAt < test.closesAt && !recentResults.some(({ testId }) => testId === test.id),
+      totals.enrolledAt < test.closesAt && !recentResults.some(({ testId }) => testId === test.id),
   );
   return {
     id: getEnrolmentId(batchId, studentId),
@@ -115,10 +115,10 @@ function toStudentRank(
     leaderboardName: formatLeaderboardName(studentName),
     rank,
     testCount,
-    totalScore: toMarks(tally.scoreUnits),
-    averagePercentage: testCount === 0 ? null : tally.percentageSum / testCount,
-    personalBest: tally.personalBest,
-    lastTestAt: tally.lastTestAt,
+    totalScore: toMarks(totals.scoreUnits),
+    averagePercentage: testCount === 0 ? null : totals.percentageSum / testCount,
+    personalBest: totals.personalBest,
+    lastTestAt: totals.lastTestAt,
     recentResults,
     percentileDrop: calculatePercentileDrop(recentResults, latestTests),
     missedCount: missedTests.length,
@@ -136,27 +136,27 @@ export function buildBatchStandings(
   const countedScores = sortedScores.filter(({ test }) => !test.isPractice);
   const latestTests = countedScores.slice(-ATTENTION_TEST_COUNT).map(({ test }) => test);
 
-  const tallies = enrolments.map(createTally);
-  const talliesByStudentId = new Map(tallies.map(tally => [tally.studentId, tally]));
-  countedScores.forEach(scores => addTestScores(talliesByStudentId, scores));
+  const allTotals = enrolments.map(createStudentTotals);
+  const totalsByStudentId = new Map(allTotals.map(totals => [totals.studentId, totals]));
+  countedScores.forEach(scores => addTestScores(totalsByStudentId, scores));
 
-  const rankedTallies = rankCompetitors(tallies.filter(tally => tally.testCount > 0));
-  const unrankedTallies = tallies.filter(tally => tally.testCount === 0);
-  const topTallies = rankedTallies.slice(0, LEADERBOARD_ROW_COUNT);
+  const rankedTotals = rankCompetitors(allTotals.filter(totals => totals.testCount > 0));
+  const unrankedTotals = allTotals.filter(totals => totals.testCount === 0);
+  const topTotals = rankedTotals.slice(0, LEADERBOARD_ROW_COUNT);
 
   return {
     leaderboard: {
-      rows: topTallies.map(tally => ({ ...toLeaderboardRow(tally), testCount: tally.testCount })),
-      rankedCount: rankedTallies.length,
+      rows: topTotals.map(totals => ({ ...toLeaderboardRow(totals), testCount: totals.testCount })),
+      rankedCount: rankedTotals.length,
       tests: sortedScores.map(({ test }) => test),
     },
     summary: {
       subjects: calculateBatchSubjectScores(countedScores),
-      studentIds: topTallies.map(tally => tally.studentId),
+      studentIds: topTotals.map(totals => totals.studentId),
     },
     studentRanks: [
-      ...rankedTallies.map(tally => toStudentRank(tally, tally.rank, latestTests)),
-      ...unrankedTallies.map(tally => toStudentRank(tally, null, latestTests)),
+      ...rankedTotals.map(totals => toStudentRank(totals, totals.rank, latestTests)),
+      ...unrankedTotals.map(totals => toStudentRank(totals, null, latestTests)),
     ],
   };
 }

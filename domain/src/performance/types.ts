@@ -50,7 +50,7 @@ export interface StudentRank {
   batchId: string;
   studentId: string;
   studentName: string;
-  /** The name in the student's leaderboard row, which outlasts a change of `studentName`. */
+  /** The name in the student's leaderboard row, which follows `studentName` at the next rebuild. */
   leaderboardName: string;
   testCount: number;
   totalScore: number;

@@ -2,6 +2,7 @@ import { type ContactDetails, type UserProfile } from '@lamplight/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 import { findDocument, getDocument } from '../common/documents';
 import type { Dependencies } from '../dependencies';
+import { markStandingsStale } from '../performance/inputVersion';
 import { buildContactDetails } from './buildContactDetails';
 
 /** The documents that list a person by name. Past attempts and posts keep the name that they had. */
@@ -37,6 +38,9 @@ export async function propagateName({ firestore }: Dependencies, userId: string)
     transaction.set(contactReference, buildContactDetails({ ...contactDetails, name }));
     for (const { nameField, snapshot } of copies) {
       snapshot.forEach(copy => transaction.update(copy.ref, { [nameField]: name }));
+    }
+    if (profile.role === 'student') {
+      markStandingsStale(firestore, transaction, profile.batchIds);
     }
     for (const batchId of profile.role === 'teacher' ? profile.batchIds : []) {
       transaction.update(

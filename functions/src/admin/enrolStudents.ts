@@ -13,6 +13,7 @@ import { getDocument, listDocuments, type Stored } from '../common/documents';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
+import { markStandingsStale } from '../performance/inputVersion';
 import { addMembership, listProfiles } from './memberships';
 
 function decideOutcome(
@@ -97,6 +98,7 @@ export function enrolStudents(
     if (enrolledIds.length > 0) {
       const studentCount = batch.studentCount + enrolledIds.length;
       transaction.update(batchReference, { studentCount });
+      markStandingsStale(firestore, transaction, [batchId]);
       enqueueNotification(dependencies, transaction, {
         id: `batch_enrolled_${batchId}_${enrolledAt}_${studentCount}`,
         audience: { type: 'users', userIds: enrolledIds },

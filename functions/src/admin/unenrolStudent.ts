@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getDocument, listDocuments } from '../common/documents';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
+import { markStandingsStale } from '../performance/inputVersion';
 import { getMembershipWithoutBatch, listProfiles } from './memberships';
 
 /** Removes the student's access, and their parents'. The student's own records stay. */
@@ -32,6 +33,10 @@ export async function removeEnrolment(
 
     transaction.delete(enrolmentReference);
     transaction.delete(firestore.doc(`studentRanks/${enrolmentReference.id}`));
+    // A user who is being deleted keeps an anonymized row, so that the other ranks stand.
+    if (!student.isBlocked) {
+      markStandingsStale(firestore, transaction, [batchId]);
+    }
     transaction.update(studentReference, membership);
     transaction.update(firestore.doc(`batches/${batchId}`), {
       studentCount: FieldValue.increment(-1),

@@ -7,13 +7,14 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { listDocuments, listDocumentsByReference } from '../common/documents';
 import { listBatchEnrolments } from '../tests/queries';
-import { commitIfInputUnchanged, getInputVersion } from './inputVersion';
+import { commitIfInputUnchanged, getInputVersion, markStandingsCurrent } from './inputVersion';
 
 const RANKS_PER_TRANSACTION = 250;
 
 /**
- * Derives a batch's studentRanks, leaderboard and summary from its testScores. The flags of
- * `staleTestIds` are cleared in the last commit, so the next run completes a run that failed.
+ * Derives a batch's studentRanks, leaderboard and summary from its testScores and enrolments. The
+ * last commit clears the stale flags of the batch and of `staleTestIds`, so the next run completes
+ * a run that failed.
  */
 export async function rebuildStandings(
   firestore: Firestore,
@@ -21,10 +22,15 @@ export async function rebuildStandings(
   staleTestIds: readonly string[],
 ): Promise<void> {
   const inputVersion = await getInputVersion(firestore);
-  const [allScores, enrolments] = await Promise.all([
-    listDocuments<TestScores>(firestore.collection('testScores').where('batchId', '==', batchId)),
-    listBatchEnrolments(firestore, batchId),
-  ]);
+  const allScores = await listDocuments<TestScores>(
+    firestore.collection('testScores').where('batchId', '==', batchId),
+  );
+  if (allScores.length === 0) {
+    return commitIfInputUnchanged(firestore, inputVersion, transaction =>
+      markStandingsCurrent(firestore, transaction, batchId),
+    );
+  }
+  const enrolments = await listBatchEnrolments(firestore, batchId);
   const { leaderboard, summary, studentRanks } = buildBatchStandings(allScores, enrolments);
 
   await Promise.all(
@@ -45,6 +51,7 @@ export async function rebuildStandings(
     );
     transaction.set(firestore.doc(`leaderboards/${batchId}`), leaderboard);
     transaction.set(firestore.doc(`batchSummaries/${batchId}`), summary);
+    markStandingsCurrent(firestore, transaction, batchId);
     for (const { id, keyVersion } of tests) {
       if (keyVersion === includedKeyVersions.get(id)) {
         transaction.update(firestore.doc(`tests/${id}`), { isPerformanceStale: false });
