@@ -7,13 +7,13 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { useRowLabels, type LeaderboardRowProps } from './LeaderboardRowView';
 
 export const PODIUM_ROW_COUNT = 3;
-/** The first row stands in the middle. */
+/** The first row is drawn in the middle. */
 const DISPLAY_ORDER = [1, 0, 2];
 const FIRST_STEP_HEIGHT = 76;
 const STEP_HEIGHT_DECREMENT = 16;
 const AVATAR_SIZE = 56;
 
-/** The height follows the rank, so that tied students stand level. */
+/** The height follows the rank, so that tied students have the same height. */
 function PodiumStep(props: LeaderboardRowProps): ReactNode {
   const styles = useStyles();
   const { name, testCountLabel, accessibilityLabel } = useRowLabels(props);

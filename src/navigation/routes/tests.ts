@@ -7,7 +7,7 @@ import type { ScreenMap } from '../types';
 
 export type TestRoutes = {
   TestInstructions: { testId: string };
-  /** Gives way to Result when this device holds no attempt in progress. */
+  /** Redirects to Result when this device holds no attempt in progress. */
   TestRunner: { testId: string };
   /** `studentId` defaults to the signed-in student. */
   Result: { testId: string; studentId?: string };

@@ -5,6 +5,7 @@ import { TabHeader } from '../../components';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useProfile } from '../../hooks/useUserScope';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { getFirstName } from './getFirstName';
 
 function getDayPeriod(epochMs: number): 'morning' | 'afternoon' | 'evening' {
   const hour = toIndiaDate(epochMs).getHours();
@@ -21,7 +22,7 @@ export function HomeHeader(): ReactNode {
   return (
     <TabHeader
       overline={t(`home.greetings.${dayPeriod}`)}
-      title={name.split(' ')[0] ?? name}
+      title={getFirstName(name)}
       actions={<NotificationBell />}
     />
   );

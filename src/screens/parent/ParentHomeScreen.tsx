@@ -9,8 +9,8 @@ import { useServices } from '../../hooks/useAppScope';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
+import { getFirstName } from '../home/getFirstName';
 import { HomeHeader } from '../home/HomeHeader';
-import { getFirstName } from '../performance/useStudentView';
 import { WardOverview } from './WardOverview';
 
 export function ParentHomeScreen(): ReactNode {

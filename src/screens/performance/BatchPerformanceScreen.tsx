@@ -27,8 +27,8 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { createConstantSubscription } from '../../services/subscription';
+import { AttentionSection } from './AttentionSection';
 import { BatchAverages } from './BatchAverages';
-import { AttentionSection } from './batchStudents';
 import { LeaderboardPreview } from './LeaderboardPreview';
 import { PerformanceHeader } from './PerformanceHeader';
 import { useLeaderboard } from './usePerformance';
@@ -67,7 +67,7 @@ function BatchSubjects({ subjects }: Pick<BatchSummary, 'subjects'>): ReactNode 
 
 export function BatchPerformanceScreen({ route }: ScreenProps<'BatchPerformance'>): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useMainNavigation();
+  const { navigate, popTo } = useMainNavigation();
   const { performance } = useServices();
   const { batchIds } = useProfile();
   const [selectedBatchId, setSelectedBatchId] = useState(route.params?.batchId);
@@ -104,6 +104,10 @@ export function BatchPerformanceScreen({ route }: ScreenProps<'BatchPerformance'
             icon: ChartLine,
             title: t('performance.empty.title'),
             message: t('performance.batch.emptyMessage'),
+            action: {
+              label: t('performance.empty.action'),
+              onPress: () => popTo('Tabs', { screen: 'Tests' }),
+            },
           }}
         >
           {({ leaderboard, summary }) => (

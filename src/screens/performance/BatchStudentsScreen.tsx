@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemList, PillGroup, Screen, ScreenHeader } from '../../components';
-import { getLoadedData } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
-import { useBatches } from '../../hooks/useBatches';
 import { usePagedSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/types';
-import { getEmptyState, StudentRow } from './batchStudents';
+import { getEmptyState, StudentRow } from './StudentRow';
+import { useBatchName } from './useBatchName';
 
 const FILTERS = ['slipping', 'missing', 'all'] as const;
 
@@ -15,7 +14,7 @@ export function BatchStudentsScreen({ route }: ScreenProps<'BatchStudents'>): Re
   const { performance } = useServices();
   const { batchId } = route.params;
   const [filter, setFilter] = useState(route.params.filter);
-  const batch = getLoadedData(useBatches([batchId]))?.[0];
+  const batchName = useBatchName(batchId);
   const students = usePagedSubscription([batchId, filter], maxCount =>
     performance.subscribeToBatchRanks(batchId, filter, maxCount),
   );
@@ -24,7 +23,7 @@ export function BatchStudentsScreen({ route }: ScreenProps<'BatchStudents'>): Re
     <Screen
       header={
         <>
-          <ScreenHeader title={t('performance.batch.students')} subtitle={batch?.name} />
+          <ScreenHeader title={t('performance.batch.students')} subtitle={batchName} />
           <PillGroup
             options={FILTERS.map(value => ({
               value,

@@ -22,6 +22,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { radii } from '../../theme';
+import { useBatchName } from './useBatchName';
 import { useLeaderboardRows } from './useLeaderboardRows';
 import { useLeaderboard } from './usePerformance';
 
@@ -58,9 +59,12 @@ export function LeaderboardScreen({ route }: ScreenProps<'Leaderboard'>): ReactN
   const { batchId, studentId = profile.role === 'student' ? profile.id : undefined } = route.params;
   const [testId, setTestId] = useState(route.params.testId);
 
+  const batchName = useBatchName(batchId);
   const leaderboard = getLoadedData(useLeaderboard(batchId));
   const tests = leaderboard?.tests ?? [];
   const test = tests.find(({ id }) => id === testId);
+  // A test that was ranked in the last minute is not in `tests` yet.
+  const isListed = leaderboard && (testId === undefined || test !== undefined);
   const state = useLeaderboardRows({ batchId, testId, studentId });
   const { rows, ownRow = null } = getLoadedData(state) ?? {};
   const ownIndex = findOwnRowIndex(rows ?? [], ownRow);
@@ -90,8 +94,8 @@ export function LeaderboardScreen({ route }: ScreenProps<'Leaderboard'>): ReactN
     <Screen
       header={
         <>
-          <ScreenHeader title={t('performance.leaderboard.title')} />
-          {tests.length > 0 && (
+          <ScreenHeader title={t('performance.leaderboard.title')} subtitle={batchName} />
+          {isListed && (
             <SelectField
               label={t('performance.leaderboard.choose')}
               isLabelHidden
@@ -133,7 +137,7 @@ export function LeaderboardScreen({ route }: ScreenProps<'Leaderboard'>): ReactN
                   highlightedIndex={ownIndex - PODIUM_ROW_COUNT}
                 />
               )}
-              {(test || (leaderboard && testId === undefined)) && (
+              {isListed && (
                 <Text variant="caption" color="textSecondary" align="center">
                   {caption}
                 </Text>

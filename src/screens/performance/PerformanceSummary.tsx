@@ -1,12 +1,13 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SectionHeader, StateView } from '../../components';
+import { Card, SectionHeader, StateView, Text } from '../../components';
 import { ChartSkeleton } from '../../components/performance/skeletons';
 import { combineLoadStates, getLoadedData, mapLoadState } from '../../hooks/loadState';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useProfile } from '../../hooks/useUserScope';
 import { RecentScores } from './RecentScores';
+import { useBatchName } from './useBatchName';
 import { useRecentPerformance, useStudentBatches } from './usePerformance';
 
 /** The student Home's section, for the batch with the latest result. */
@@ -14,7 +15,9 @@ export function PerformanceSummary(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
   const batches = useStudentBatches(useProfile().id);
-  const recent = useRecentPerformance(getLoadedData(batches)?.[0]);
+  const [batch, ...otherBatches] = getLoadedData(batches) ?? [];
+  const recent = useRecentPerformance(batch);
+  const batchName = useBatchName(otherBatches.length > 0 ? batch?.enrolment.batchId : undefined);
   const state = mapLoadState(combineLoadStates({ batches, recent }), data => data.recent);
 
   return (
@@ -39,6 +42,7 @@ export function PerformanceSummary(): ReactNode {
       >
         {performance => (
           <Card gap="sm">
+            {batchName !== undefined && <Text variant="label">{batchName}</Text>}
             <RecentScores {...performance} />
           </Card>
         )}

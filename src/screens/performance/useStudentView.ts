@@ -2,6 +2,7 @@ import type { Enrolment } from '@lamplight/domain';
 import { useTranslation } from 'react-i18next';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useProfile } from '../../hooks/useUserScope';
+import { getFirstName } from '../home/getFirstName';
 
 export interface StudentView {
   /** False when a parent or a teacher is looking. */
@@ -9,10 +10,6 @@ export interface StudentView {
   /** "You", or the student's first name. */
   lineLabel: string;
   openResult: (testId: string) => void;
-}
-
-export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
 }
 
 /** What differs between a student's own view of their performance and someone else's. */

@@ -13,6 +13,7 @@ import { useAttemptProgress } from './list/useAttemptProgress';
 import { useTestItems } from './list/useTestItems';
 
 const MAX_ROW_COUNT = 3;
+const DUE_KINDS: TestItem['kind'][] = ['inProgress', 'open', 'upcoming'];
 
 function InProgressRow({ item }: { item: InProgressItem }): ReactNode {
   const { t } = useTranslation();
@@ -90,7 +91,7 @@ export function DueTestRows(): ReactNode {
   const { t } = useTranslation();
   const { state, localItems } = useTestItems();
   const dueState = mapLoadState(state, items =>
-    items.filter(({ kind }) => kind !== 'done' && kind !== 'missed').slice(0, MAX_ROW_COUNT),
+    items.filter(({ kind }) => DUE_KINDS.includes(kind)).slice(0, MAX_ROW_COUNT),
   );
 
   if (state.status !== 'content' && localItems.length > 0) {

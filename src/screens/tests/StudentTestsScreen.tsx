@@ -2,12 +2,21 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSkeleton, IconButton, ItemList, PillGroup, Screen, TabHeader } from '../../components';
+import {
+  CardSkeleton,
+  IconButton,
+  ItemList,
+  PillGroup,
+  Screen,
+  TabHeader,
+  type EmptyStateProps,
+} from '../../components';
 import { getLoadedData, mapLoadState } from '../../hooks/loadState';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useProfile } from '../../hooks/useUserScope';
 import { InProgressCard, OpenTestCard } from './list/TestCards';
 import type { TestItem } from './list/testItems';
-import { DoneTestRow, MissedTestRow, UpcomingTestRow } from './list/TestRows';
+import { DoneTestRow, UntakenTestRow, UpcomingTestRow } from './list/TestRows';
 import { useTestHistory } from './list/useTestHistory';
 import { useTestItems } from './list/useTestItems';
 
@@ -20,6 +29,7 @@ const FILTER_BY_KIND: Record<TestItem['kind'], Filter> = {
   upcoming: 'upcoming',
   done: 'done',
   missed: 'done',
+  beforeEnrolment: 'done',
 };
 
 function filterItems(items: TestItem[], filter: Filter): TestItem[] {
@@ -35,9 +45,10 @@ function renderItem(item: TestItem): ReactElement {
     case 'upcoming':
       return <UpcomingTestRow test={item.test} />;
     case 'missed':
-      return <MissedTestRow test={item.test} />;
+    case 'beforeEnrolment':
+      return <UntakenTestRow test={item.test} reason={item.kind} />;
     case 'done':
-      return <DoneTestRow attempt={item.attempt} closesAt={item.closesAt} />;
+      return <DoneTestRow attempt={item.attempt} test={item.test} />;
   }
 }
 
@@ -47,15 +58,40 @@ export function StudentTestsScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
   const history = useTestHistory();
   const { state, localItems } = useTestItems(history.state);
+  const { batchIds } = useProfile();
+  const items = getLoadedData(state) ?? [];
   const isPaged = filter === 'all' || filter === 'done';
 
   function getFilterLabel(value: Filter): string {
     const label = t(`tests.list.filters.${value}`);
-    const itemCount = filterItems(getLoadedData(state) ?? [], value).length;
+    const itemCount = filterItems(items, value).filter(
+      ({ kind }) => kind !== 'beforeEnrolment',
+    ).length;
     if (value === 'all' || itemCount === 0) {
       return label;
     }
     return `${label} ${itemCount}${value === 'done' && history.hasMore ? '+' : ''}`;
+  }
+
+  function getEmptyState(): EmptyStateProps {
+    if (batchIds.length === 0) {
+      return {
+        icon: ClipboardList,
+        title: t('home.unenrolled.title'),
+        message: t('home.unenrolled.message'),
+      };
+    }
+    // With no tests at all, a hint to try another filter would lead nowhere.
+    const emptyFilter = items.length === 0 ? 'all' : filter;
+    return {
+      icon: ClipboardList,
+      title: t(`tests.list.empty.${emptyFilter}.title`),
+      message: t(`tests.list.empty.${emptyFilter}.message`),
+      action:
+        emptyFilter === 'all'
+          ? { label: t('tests.list.openMaterial'), onPress: () => navigate('Material') }
+          : { label: t('tests.list.showAll'), onPress: () => setFilter('all') },
+    };
   }
 
   return (
@@ -83,18 +119,14 @@ export function StudentTestsScreen(): ReactNode {
     >
       <ItemList
         key={filter}
-        state={mapLoadState(state, items => filterItems(items, filter))}
+        state={mapLoadState(state, () => filterItems(items, filter))}
         hasMore={isPaged && history.hasMore}
         loadMore={isPaged ? history.loadMore : undefined}
         header={state.status !== 'content' && localItems.length > 0 && localItems.map(renderItem)}
         renderItem={renderItem}
         getItemType={item => item.kind}
         skeleton={<CardSkeleton count={3} />}
-        empty={{
-          icon: ClipboardList,
-          title: t(`tests.list.empty.${filter}.title`),
-          message: t(`tests.list.empty.${filter}.message`),
-        }}
+        empty={getEmptyState()}
       />
     </Screen>
   );

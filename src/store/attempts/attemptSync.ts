@@ -16,7 +16,7 @@ export interface AttemptSync {
   /**
    * Starts the attempt, or takes it over from another device. Afterwards the store holds it,
    * unless it is already finalized. `replacedAnswerCount` counts this device's unsynced answers
-   * that gave way to saved ones.
+   * that were discarded in favour of saved ones.
    */
   startAttempt(testId: string): Promise<{ replacedAnswerCount: number }>;
 }

@@ -14,7 +14,7 @@ export interface SyncLoop {
 }
 
 /**
- * Keeps one attempt in step with the server. The tasks do not wait for each other: a Firestore
+ * Synchronizes one attempt with the server. The tasks do not wait for each other: a Firestore
  * write can stay pending indefinitely, and must not delay the submission.
  */
 export function createSyncLoop(scope: UserScope, testId: string): SyncLoop {

@@ -1,13 +1,21 @@
-import { formatScore, type Score } from '@lamplight/domain';
+import type { Score } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Text } from '../../../components';
 import { radii, useTheme } from '../../../theme';
 
+const SEGMENTS = [
+  { outcome: 'correct', barColor: 'success', textColor: 'success' },
+  { outcome: 'bonus', barColor: 'info', textColor: 'info' },
+  { outcome: 'wrong', barColor: 'error', textColor: 'error' },
+  { outcome: 'skipped', barColor: 'border', textColor: 'textSecondary' },
+] as const;
+
 interface OutcomeCardProps extends Pick<Score, 'correctCount' | 'wrongCount' | 'unansweredCount'> {
-  /** The marks lost to negative marking. */
-  penaltyMarks?: number;
+  bonusCount?: number;
+  /** Notes under the counts. */
+  children?: ReactNode;
 }
 
 /** The split between correct, wrong and skipped questions. */
@@ -15,30 +23,20 @@ export function OutcomeCard({
   correctCount,
   wrongCount,
   unansweredCount,
-  penaltyMarks = 0,
+  bonusCount = 0,
+  children,
 }: OutcomeCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const segments = [
-    {
-      count: correctCount,
-      barColor: 'success',
-      textColor: 'success',
-      label: t('tests.outcomeCounts.correct', { total: correctCount }),
-    },
-    {
-      count: wrongCount,
-      barColor: 'error',
-      textColor: 'error',
-      label: t('tests.outcomeCounts.wrong', { total: wrongCount }),
-    },
-    {
-      count: unansweredCount,
-      barColor: 'border',
-      textColor: 'textSecondary',
-      label: t('tests.outcomeCounts.skipped', { total: unansweredCount }),
-    },
-  ] as const;
+  const counts = {
+    correct: correctCount,
+    wrong: wrongCount,
+    skipped: unansweredCount,
+    bonus: bonusCount,
+  };
+  const segments = SEGMENTS.map(segment => ({ ...segment, count: counts[segment.outcome] })).filter(
+    ({ outcome, count }) => outcome !== 'bonus' || count > 0,
+  );
 
   return (
     <Card gap="sm">
@@ -50,17 +48,13 @@ export function OutcomeCard({
           ))}
       </View>
       <Row justify="space-between" wrap>
-        {segments.map(({ label, textColor }) => (
-          <Text key={textColor} variant="caption" weight="semibold" color={textColor}>
-            {label}
+        {segments.map(({ outcome, count, textColor }) => (
+          <Text key={outcome} variant="caption" weight="semibold" color={textColor}>
+            {t(`tests.outcomeCounts.${outcome}`, { total: count })}
           </Text>
         ))}
       </Row>
-      {penaltyMarks > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {t('tests.result.marksLost', { count: penaltyMarks, marks: formatScore(penaltyMarks) })}
-        </Text>
-      )}
+      {children}
     </Card>
   );
 }

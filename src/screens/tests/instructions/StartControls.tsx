@@ -1,6 +1,7 @@
 import {
   calculateDeadline,
   getTestAvailability,
+  HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
   type Attempt,
@@ -18,6 +19,7 @@ import { useIsOnline } from '../../../hooks/useAppScope';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { formatClock } from '../common/formatClock';
 import { formatShortDuration } from '../common/formatShortDuration';
 
 interface StartProps {
@@ -29,19 +31,21 @@ interface StartCondition {
   status: 'open' | 'late' | 'upcoming' | 'closed' | 'otherDevice' | 'finalized';
   /** The time that an attempt started now would have, in whole minutes above one minute. */
   availableMs: number;
+  opensInMs: number;
 }
 
 function useStartCondition({ test, attempt }: StartProps): StartCondition {
   const serverTime = useServerTime(SECOND_MS);
   const exactMs = calculateDeadline({ ...test, startedAt: serverTime }) - serverTime;
   const availableMs = exactMs < MINUTE_MS ? exactMs : exactMs - (exactMs % MINUTE_MS);
+  const times = { availableMs, opensInMs: test.opensAt - serverTime };
 
   if (attempt !== null) {
-    return { status: attempt.status === 'in_progress' ? 'otherDevice' : 'finalized', availableMs };
+    return { status: attempt.status === 'in_progress' ? 'otherDevice' : 'finalized', ...times };
   }
   const availability = getTestAvailability(test, serverTime);
   const isLate = availability === 'open' && exactMs < test.durationMin * MINUTE_MS;
-  return { status: isLate ? 'late' : availability, availableMs };
+  return { status: isLate ? 'late' : availability, ...times };
 }
 
 /** Says why the test cannot start as usual. Renders nothing when it can. */
@@ -91,7 +95,7 @@ export function StartButton({
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const isOnline = useIsOnline();
-  const { status, availableMs } = useStartCondition(startProps);
+  const { status, availableMs, opensInMs } = useStartCondition(startProps);
 
   if (status === 'closed' || status === 'finalized') {
     return (
@@ -105,7 +109,10 @@ export function StartButton({
   const labels = {
     open: t('tests.instructions.start'),
     late: t('tests.instructions.startLate', { duration: formatShortDuration(t, availableMs) }),
-    upcoming: t('tests.instructions.notOpen'),
+    upcoming:
+      opensInMs < HOUR_MS
+        ? t('tests.instructions.opensIn', { time: formatClock(Math.ceil(opensInMs / SECOND_MS)) })
+        : t('tests.instructions.notOpen'),
     otherDevice: t('tests.takeover.action'),
   };
   const canStart = isOnline && status !== 'upcoming';

@@ -1,4 +1,4 @@
-import { formatScore, type Test } from '@lamplight/domain';
+import { formatScore, getIndiaDayStart, type Test } from '@lamplight/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 export function TestSummary({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatInlineDateTime } = useFormatters();
+  const { formatDateTime, formatInlineDateTime, formatTime } = useFormatters();
+  const isSameDay = getIndiaDayStart(test.opensAt) === getIndiaDayStart(test.closesAt);
   return (
     <Card variant="feature">
       <Column gap="xs">
@@ -22,7 +23,7 @@ export function TestSummary({ test }: { test: Test }): ReactNode {
           color="onFeatureSecondary"
           label={t('tests.instructions.window', {
             opensAt: formatDateTime(test.opensAt),
-            closesAt: formatInlineDateTime(test.closesAt),
+            closesAt: isSameDay ? formatTime(test.closesAt) : formatInlineDateTime(test.closesAt),
           })}
         />
       </Column>

@@ -4,41 +4,38 @@ import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  IconLabel,
-  ProgressBar,
-  Row,
-  Text,
-} from '../../../components';
+import { Badge, Button, Card, Column, IconLabel, Row, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { Countdown } from '../common/Countdown';
+import { AnswerProgress } from '../common/QuestionControls';
 import type { InProgressItem } from './testItems';
 import { useAttemptProgress } from './useAttemptProgress';
+import { useBatchLabel } from './useBatchLabel';
 
 export function InProgressCard({ item }: { item: InProgressItem }): ReactNode {
   const { t } = useTranslation();
   const { title, deadline, questionCount } = item;
-  const { phase, answeredCount, openAttempt } = useAttemptProgress(item);
-  const progressLabel = t('tests.answeredCount', { answeredCount, questionCount });
+  const { phase, answeredCount, section, openAttempt } = useAttemptProgress(item);
   const actionLabel = t(phase === 'active' ? 'tests.list.resume' : 'tests.list.view');
 
   return (
     <Card variant="outlined">
       <Row justify="space-between">
-        <Badge tone="accent" label={t(`tests.list.phases.${phase}`)} />
-        <Countdown endsAt={deadline} />
+        <Badge
+          tone="accent"
+          label={
+            section ? t('tests.section.position', { ...section }) : t(`tests.list.phases.${phase}`)
+          }
+        />
+        <Countdown endsAt={section?.endsAt ?? deadline} />
       </Row>
       <Text variant="subheading">{title}</Text>
       <Column gap="xs">
         <Text variant="caption" color="textSecondary">
-          {progressLabel}
+          {t('tests.answeredCount', { answeredCount, questionCount })}
         </Text>
-        <ProgressBar fraction={answeredCount / questionCount} accessibilityLabel={progressLabel} />
+        <AnswerProgress answeredCount={answeredCount} questionCount={questionCount} />
       </Column>
       <Button
         label={actionLabel}
@@ -53,6 +50,7 @@ export function OpenTestCard({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();
   const { formatInlineDateTime } = useFormatters();
   const { navigate } = useMainNavigation();
+  const batchLabel = useBatchLabel(test);
 
   return (
     <Card>
@@ -63,7 +61,14 @@ export function OpenTestCard({ test }: { test: Test }): ReactNode {
         </Text>
       </Row>
       <Column gap="sm">
-        <Text variant="subheading">{test.title}</Text>
+        <Column gap="none">
+          <Text variant="subheading">{test.title}</Text>
+          {batchLabel !== null && (
+            <Text variant="caption" color="textSecondary">
+              {batchLabel}
+            </Text>
+          )}
+        </Column>
         <Row gap="md" wrap>
           <IconLabel
             icon={ListChecks}

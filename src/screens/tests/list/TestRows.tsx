@@ -4,30 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, ListRow, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
+import { useBatchLabel } from './useBatchLabel';
+
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(line => line !== null).join('\n');
+}
 
 export function UpcomingTestRow({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();
   const { formatInlineDateTime } = useFormatters();
   const { navigate } = useMainNavigation();
+  const batchLabel = useBatchLabel(test);
   const opening = t('tests.list.opens', { time: formatInlineDateTime(test.opensAt) });
+  const duration = t('common.time.minutes', { minutes: test.durationMin });
   return (
     <ListRow
       title={test.title}
-      subtitle={`${opening} · ${t('common.time.minutes', { minutes: test.durationMin })}`}
+      subtitle={joinLines(batchLabel, `${opening} · ${duration}`)}
       trailing={<Badge tone="info" label={t('tests.list.upcoming')} />}
       onPress={() => navigate('TestInstructions', { testId: test.id })}
     />
   );
 }
 
-export function MissedTestRow({ test }: { test: Test }): ReactNode {
+interface UntakenTestRowProps {
+  test: Test;
+  reason: 'missed' | 'beforeEnrolment';
+}
+
+export function UntakenTestRow({ test, reason }: UntakenTestRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { navigate } = useMainNavigation();
+  const batchLabel = useBatchLabel(test);
   return (
     <ListRow
       title={test.title}
-      subtitle={`${formatDate(test.closesAt)} · ${t('tests.list.missed')}`}
+      subtitle={joinLines(
+        batchLabel,
+        `${formatDate(test.closesAt)} · ${t(`tests.list.${reason}`)}`,
+      )}
       onPress={() => navigate('Result', { testId: test.id })}
       action={
         test.rankedAt !== null && (
@@ -46,20 +62,24 @@ export function MissedTestRow({ test }: { test: Test }): ReactNode {
 
 interface DoneTestRowProps {
   attempt: Attempt;
-  closesAt: number;
+  /** Undefined after the student has left the batch. */
+  test?: Test;
 }
 
-export function DoneTestRow({ attempt, closesAt }: DoneTestRowProps): ReactNode {
+export function DoneTestRow({ attempt, test }: DoneTestRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatInlineDateTime } = useFormatters();
   const { navigate } = useMainNavigation();
+  const batchLabel = useBatchLabel(test);
+  const { closesAt } = test ?? attempt;
   const { testId, testTitle, rank, attemptCount } = attempt;
   const score = formatScore(attempt.score ?? 0);
   const totalMarks = formatScore(attempt.totalMarks);
-  const subtitle =
+  const details =
     rank === null
       ? t('tests.list.rankPending', { time: formatInlineDateTime(closesAt) })
       : `${formatDate(closesAt)} · ${t('tests.result.rankLabel', { rank, attemptCount })}`;
+  const subtitle = joinLines(batchLabel, details);
   const scoreLabel = t('tests.result.scoreLabel', { score, totalMarks });
 
   return (

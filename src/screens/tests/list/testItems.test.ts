@@ -1,10 +1,10 @@
-import type { Attempt, Test } from '@lamplight/domain';
+import type { Attempt, Enrolment, Test } from '@lamplight/domain';
 import { createTestItems, joinTestRecords } from './testItems';
 
 const NOW = 100;
 
 function buildTest(id: string, opensAt: number, closesAt: number) {
-  return { id, opensAt, closesAt, status: 'published' } as Test;
+  return { id, batchId: 'morning', opensAt, closesAt, status: 'published' } as Test;
 }
 
 function buildAttempt(testId: string, closesAt = 0) {
@@ -32,6 +32,15 @@ it('orders tests by urgency, then past tests from the latest', () => {
     'future upcoming',
     'recent missed',
     'old done',
+  ]);
+});
+
+it('does not call a test missed that closed before the enrolment', () => {
+  const tests = [buildTest('earlier', 0, 10), buildTest('later', 0, 50)];
+  const records = joinTestRecords(tests, [], [{ batchId: 'morning', enrolledAt: 20 } as Enrolment]);
+  expect(createTestItems(records, [], NOW)).toMatchObject([
+    { id: 'later', kind: 'missed' },
+    { id: 'earlier', kind: 'beforeEnrolment' },
   ]);
 });
 

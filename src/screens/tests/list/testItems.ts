@@ -1,4 +1,10 @@
-import { countAnswers, getTestAvailability, type Attempt, type Test } from '@lamplight/domain';
+import {
+  countAnswers,
+  getTestAvailability,
+  type Attempt,
+  type Enrolment,
+  type Test,
+} from '@lamplight/domain';
 
 export interface InProgressItem {
   kind: 'inProgress';
@@ -13,8 +19,8 @@ export interface InProgressItem {
 
 export type TestItem =
   | InProgressItem
-  | { kind: 'open' | 'upcoming' | 'missed'; id: string; test: Test }
-  | { kind: 'done'; id: string; attempt: Attempt; closesAt: number };
+  | { kind: 'open' | 'upcoming' | 'missed' | 'beforeEnrolment'; id: string; test: Test }
+  | { kind: 'done'; id: string; attempt: Attempt; test?: Test };
 
 /** A test, an attempt, or both. An attempt has no test after the student has left its batch. */
 export interface TestRecord {
@@ -22,6 +28,8 @@ export interface TestRecord {
   closesAt: number;
   test?: Test;
   attempt?: Attempt;
+  /** When the student joined the test's batch. */
+  enrolledAt?: number;
 }
 
 export type AttemptInProgress = Pick<
@@ -29,19 +37,22 @@ export type AttemptInProgress = Pick<
   'testId' | 'testTitle' | 'deadline' | 'questionCount' | 'answers'
 >;
 
-const KIND_ORDER = { inProgress: 0, open: 1, upcoming: 2, done: 3, missed: 3 };
+const KIND_ORDER = { inProgress: 0, open: 1, upcoming: 2, done: 3, missed: 3, beforeEnrolment: 3 };
 
 /** Pairs tests with finalized attempts, the latest closing time first. */
 export function joinTestRecords(
   tests: readonly Test[],
   attempts: readonly Attempt[],
+  enrolments: readonly Enrolment[] = [],
 ): TestRecord[] {
   const records = new Map<string, TestRecord>();
   for (const attempt of attempts) {
     records.set(attempt.testId, { id: attempt.testId, closesAt: attempt.closesAt, attempt });
   }
   for (const test of tests) {
-    records.set(test.id, { ...records.get(test.id), id: test.id, closesAt: test.closesAt, test });
+    const { id, closesAt } = test;
+    const enrolledAt = enrolments.find(({ batchId }) => batchId === test.batchId)?.enrolledAt;
+    records.set(id, { ...records.get(id), id, closesAt, test, enrolledAt });
   }
   return [...records.values()].sort((left, right) => right.closesAt - left.closesAt);
 }
@@ -52,12 +63,14 @@ export function createInProgressItem(attempt: AttemptInProgress): InProgressItem
   return { kind: 'inProgress', id, title, deadline, questionCount, answeredCount };
 }
 
-function createItem({ id, closesAt, test, attempt }: TestRecord, serverTime: number): TestItem {
+function createItem(record: TestRecord, serverTime: number): TestItem {
+  const { id, closesAt, test, attempt, enrolledAt = 0 } = record;
   if (attempt !== undefined) {
-    return { kind: 'done', id, attempt, closesAt };
+    return { kind: 'done', id, attempt, test };
   }
   const availability = getTestAvailability(test!, serverTime);
-  return { kind: availability === 'closed' ? 'missed' : availability, id, test: test! };
+  const closedKind = enrolledAt < closesAt ? 'missed' : 'beforeEnrolment';
+  return { kind: availability === 'closed' ? closedKind : availability, id, test: test! };
 }
 
 function getSortTime(item: TestItem): number {
@@ -69,8 +82,9 @@ function getSortTime(item: TestItem): number {
     case 'upcoming':
       return item.test.opensAt;
     case 'done':
-      return -item.closesAt;
+      return -(item.test ?? item.attempt).closesAt;
     case 'missed':
+    case 'beforeEnrolment':
       return -item.test.closesAt;
   }
 }

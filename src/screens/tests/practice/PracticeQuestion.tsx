@@ -1,10 +1,9 @@
 import { getQuestionOutcome } from '@lamplight/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { Badge, Button, IconButton, ProgressBar, Screen, ScreenHeader } from '../../../components';
+import { Badge, Button, Screen, ScreenHeader } from '../../../components';
 import {
   ExplanationCard,
   OptionList,
@@ -13,16 +12,16 @@ import {
   QuestionPrompt,
 } from '../../../components/questions';
 import { AskDoubtButton } from '../common/AskDoubtButton';
+import { AnswerProgress, PreviousButton } from '../common/QuestionControls';
 import type { PracticeSession } from './usePracticeSession';
 
 export function PracticeQuestion({ session }: { session: PracticeSession }): ReactNode {
   const { t } = useTranslation();
-  const { items, position, answers, moveBy, finishSession } = session;
-  const { id, test, question } = items[position]!;
+  const { items, itemIndex, answers, moveBy, finishSession } = session;
+  const { id, test, question } = items[itemIndex]!;
   const answer = answers[id] ?? null;
   const isAnswered = answer !== null;
-  const isLast = position === items.length - 1;
-  const answeredCount = Object.keys(answers).length;
+  const isLast = itemIndex === items.length - 1;
 
   function selectOption(optionIndex: number): void {
     session.selectOption(optionIndex);
@@ -45,24 +44,15 @@ export function PracticeQuestion({ session }: { session: PracticeSession }): Rea
               )
             }
           />
-          <ProgressBar
-            fraction={answeredCount / items.length}
-            accessibilityLabel={t('tests.answeredCount', {
-              answeredCount,
-              questionCount: items.length,
-            })}
+          <AnswerProgress
+            answeredCount={Object.keys(answers).length}
+            questionCount={items.length}
           />
         </>
       }
       footer={
         <>
-          <IconButton
-            icon={ChevronLeft}
-            shape="square"
-            accessibilityLabel={t('common.previous')}
-            isDisabled={position === 0}
-            onPress={() => moveBy(-1)}
-          />
+          <PreviousButton isDisabled={itemIndex === 0} onPress={() => moveBy(-1)} />
           {isAnswered && <AskDoubtButton test={test} question={question} />}
           {isLast ? (
             <Button
@@ -84,7 +74,7 @@ export function PracticeQuestion({ session }: { session: PracticeSession }): Rea
       }
     >
       <QuestionPage questionKey={id} onSwipe={moveBy}>
-        <QuestionHeading questionNumber={position + 1} questionCount={items.length}>
+        <QuestionHeading questionNumber={itemIndex + 1} questionCount={items.length}>
           {question.subject !== null && <Badge label={question.subject} />}
         </QuestionHeading>
         <QuestionPrompt question={question} isCompact />

@@ -4,7 +4,7 @@ import type { PracticeItem } from './fetchPracticeItems';
 
 interface SessionState {
   items: PracticeItem[];
-  position: number;
+  itemIndex: number;
   /** The number of questions from the first to the furthest that the student has opened. */
   seenCount: number;
   /** By item ID. */
@@ -22,13 +22,13 @@ export interface PracticeSession extends SessionState {
 }
 
 function createSessionState(items: PracticeItem[]): SessionState {
-  return { items, position: 0, seenCount: 1, answers: {}, isFinished: false };
+  return { items, itemIndex: 0, seenCount: 1, answers: {}, isFinished: false };
 }
 
 /** One round of practice. It lives in memory only, and writes nothing. */
 export function usePracticeSession(initialItems: PracticeItem[]): PracticeSession {
   const [state, setState] = useState(() => createSessionState(initialItems));
-  const { items, position, seenCount, answers } = state;
+  const { items, itemIndex, seenCount, answers } = state;
 
   return {
     ...state,
@@ -37,14 +37,14 @@ export function usePracticeSession(initialItems: PracticeItem[]): PracticeSessio
         .slice(0, seenCount)
         .filter(({ id, question }) => getQuestionOutcome(question, answers[id]) === outcome),
     selectOption: optionIndex =>
-      setState({ ...state, answers: { ...answers, [items[position]!.id]: optionIndex } }),
+      setState({ ...state, answers: { ...answers, [items[itemIndex]!.id]: optionIndex } }),
     moveBy(offset) {
-      const nextPosition = position + offset;
-      if (nextPosition in items) {
+      const nextIndex = itemIndex + offset;
+      if (nextIndex >= 0 && nextIndex < items.length) {
         setState({
           ...state,
-          position: nextPosition,
-          seenCount: Math.max(seenCount, nextPosition + 1),
+          itemIndex: nextIndex,
+          seenCount: Math.max(seenCount, nextIndex + 1),
         });
       }
     },

@@ -1,4 +1,4 @@
-import type { Attempt, Role, Test } from '@lamplight/domain';
+import { MINUTE_MS, type Attempt, type Role, type Test } from '@lamplight/domain';
 import { screen } from '@testing-library/react-native';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
 import type { ScreenProps } from '../../../navigation/types';
@@ -22,6 +22,10 @@ const soleAttempt = {
   studentId: 'asha',
   studentName: 'Asha Verma',
   status: 'submitted',
+  startedAt: 0,
+  submittedAt: 4 * MINUTE_MS,
+  deadline: 10 * MINUTE_MS,
+  questionCount: 3,
   totalMarks: 12,
   negativeMark: 1,
   score: -3,
@@ -55,6 +59,16 @@ it('shows a negative score', async () => {
   expect(screen.getByLabelText('Score −3 of 12')).toBeOnTheScreen();
 });
 
+it('shows the time taken', async () => {
+  await renderResult('student');
+  expect(screen.getByText('Took 4 min of 10 min')).toBeOnTheScreen();
+});
+
+it('counts a bonus question apart from the correct, wrong and skipped ones', async () => {
+  await renderResult('student', { ...soleAttempt, wrongCount: 2 });
+  expect(screen.getByText('1 bonus')).toBeOnTheScreen();
+});
+
 it('shows no percentile for a sole attempt', async () => {
   await renderResult('student');
   expect(screen.getByLabelText('Rank 1 of 1')).toBeOnTheScreen();
@@ -74,6 +88,14 @@ it("announces the rank for the test's closing time, which may have been extended
     { ...rankedTest, status: 'published', rankedAt: null, closesAt },
   );
   expect(screen.getByText('Mon 12 Jan 2099, 9:00 pm')).toBeOnTheScreen();
+});
+
+it('says what a regrade changed', async () => {
+  const regradeNotice = { previousScore: 2, previousRank: 2, questionIds: ['q1'] };
+  await renderResult('student', { ...soleAttempt, regradeNotice });
+  expect(
+    screen.getByText('The score went from 2 to −3. The rank went from 2 to 1.'),
+  ).toBeOnTheScreen();
 });
 
 it('offers a parent no way to the questions', async () => {

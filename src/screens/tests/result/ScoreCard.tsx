@@ -71,7 +71,7 @@ export function ScoreCard({ attempt, counts, closesAt }: ScoreCardProps): ReactN
         />
         <Column gap="xs" align="flex-start" fill>
           <Text variant="bodySmall" color="onFeatureSecondary">
-            {t('tests.result.rank')}
+            {t(attempt.rank === null ? 'tests.result.rankComes' : 'tests.result.rank')}
           </Text>
           {attempt.rank === null ? <PendingRank closesAt={closesAt} /> : <Rank attempt={attempt} />}
         </Column>

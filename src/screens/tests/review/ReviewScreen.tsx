@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +15,7 @@ import {
 import { QuestionPage } from '../../../components/questions';
 import type { ScreenProps } from '../../../navigation/types';
 import { AskDoubtButton } from '../common/AskDoubtButton';
+import { PreviousButton } from '../common/QuestionControls';
 import { QuestionSkeleton } from '../common/QuestionSkeleton';
 import { ReviewedQuestion } from './ReviewedQuestion';
 import { filterReviewItems, type ReviewFilter } from './reviewItems';
@@ -62,13 +62,7 @@ function ReviewPager({ review }: { review: Review }): ReactNode {
       }
       footer={
         <>
-          <IconButton
-            icon={ChevronLeft}
-            shape="square"
-            accessibilityLabel={t('common.previous')}
-            isDisabled={cursor.isFirst}
-            onPress={() => cursor.moveBy(-1)}
-          />
+          <PreviousButton isDisabled={cursor.isFirst} onPress={() => cursor.moveBy(-1)} />
           <AskDoubtButton test={test} question={question} />
           {cursor.isLast ? (
             <Button fill variant="strong" label={t('common.done')} onPress={navigation.goBack} />

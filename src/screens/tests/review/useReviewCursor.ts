@@ -25,24 +25,24 @@ export function useReviewCursor(items: ReviewItem[]): ReviewCursor {
   // A regrade, or the release of the key, can empty the selected filter.
   const filter = filters.includes(selection.filter) ? selection.filter : 'all';
   const filteredItems = filterReviewItems(items, filter);
-  const findPosition = (questionIndex: number): number =>
+  const findItemIndex = (questionIndex: number): number =>
     filteredItems.findIndex(item => item.questionIndex === questionIndex);
-  const position = Math.max(findPosition(selection.questionIndex), 0);
+  const itemIndex = Math.max(findItemIndex(selection.questionIndex), 0);
 
   function selectQuestion(questionIndex: number): void {
-    setSelection({ filter: findPosition(questionIndex) === -1 ? 'all' : filter, questionIndex });
+    setSelection({ filter: findItemIndex(questionIndex) === -1 ? 'all' : filter, questionIndex });
   }
 
   return {
     filters,
     filter,
-    item: filteredItems[position]!,
-    isFirst: position === 0,
-    isLast: position === filteredItems.length - 1,
+    item: filteredItems[itemIndex]!,
+    isFirst: itemIndex === 0,
+    isLast: itemIndex === filteredItems.length - 1,
     selectFilter: selectedFilter => setSelection({ filter: selectedFilter, questionIndex: 0 }),
     selectQuestion,
     moveBy(offset) {
-      const item = filteredItems[position + offset];
+      const item = filteredItems[itemIndex + offset];
       if (item) {
         selectQuestion(item.questionIndex);
       }

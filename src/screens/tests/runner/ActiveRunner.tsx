@@ -9,10 +9,10 @@ import { useLowTimeWarnings } from './useLowTimeWarnings';
 
 export function ActiveRunner({ attempt, section }: RunnerProps): ReactNode {
   useScreenAwake();
-  useLeaveGuard();
+  useLeaveGuard(attempt.sections.length > 1);
   useLowTimeWarnings(section.endsAt, section.endsAt === attempt.deadline ? 'test' : 'section');
 
-  // The current question stays behind when its section ends, until the student moves on.
+  // After a section ends, questionIndex stays in it until the student opens the next one.
   return isInSection(section, attempt.questionIndex) ? (
     <QuestionView attempt={attempt} section={section} />
   ) : (

@@ -25,7 +25,7 @@ interface LockedRunnerProps extends RunnerProps {
   reason: 'expired' | 'submitting' | 'inactive';
 }
 
-/** Takes the place of the questions while the student cannot answer on this device. */
+/** Replaces the questions while the student cannot answer on this device. */
 export function LockedRunner({ attempt, section, reason }: LockedRunnerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -1,14 +1,14 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, ProgressBar, Screen, type ButtonProps } from '../../../components';
+import { Button, IconButton, Screen, type ButtonProps } from '../../../components';
 import { QuestionPage } from '../../../components/questions';
 import { useUserInstance } from '../../../hooks/useUserScope';
 import { createAttemptActions } from '../../../store/attempts/attemptActions';
 import { createAttemptStore } from '../../../store/attempts/attemptStore';
+import { AnswerProgress, PreviousButton } from '../common/QuestionControls';
 import { CurrentQuestion } from './CurrentQuestion';
 import { PaletteSheet } from './PaletteSheet';
 import { RunnerHeader, type RunnerProps } from './RunnerHeader';
@@ -56,21 +56,12 @@ export function QuestionView({ attempt, section }: RunnerProps): ReactNode {
       header={
         <>
           <RunnerHeader attempt={attempt} section={section} />
-          <ProgressBar
-            fraction={answeredCount / sectionQuestions.length}
-            accessibilityLabel={t('tests.answeredCount', {
-              answeredCount,
-              questionCount: sectionQuestions.length,
-            })}
-          />
+          <AnswerProgress answeredCount={answeredCount} questionCount={sectionQuestions.length} />
         </>
       }
       footer={
         <>
-          <IconButton
-            icon={ChevronLeft}
-            shape="square"
-            accessibilityLabel={t('common.previous')}
+          <PreviousButton
             isDisabled={questionIndex === section.startIndex}
             onPress={() => moveBy(-1)}
           />

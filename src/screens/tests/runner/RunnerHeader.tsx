@@ -15,6 +15,8 @@ export function RunnerHeader({ attempt, section }: RunnerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sectionCount = attempt.sections.length;
+  // A queued submission must arrive before the deadline, whichever section is running.
+  const hasSectionTimer = sectionCount > 1 && attempt.status !== 'submitting';
 
   return (
     <Row gap="md">
@@ -24,16 +26,16 @@ export function RunnerHeader({ attempt, section }: RunnerProps): ReactNode {
         onPress={navigation.goBack}
       />
       <Column gap="none" fill>
-        <Text variant="label" numberOfLines={sectionCount > 1 ? 1 : 2}>
+        <Text variant="label" numberOfLines={hasSectionTimer ? 1 : 2}>
           {attempt.testTitle}
         </Text>
-        {sectionCount > 1 && (
+        {hasSectionTimer && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {t('tests.section.position', { sectionNumber: section.index + 1, sectionCount })}
           </Text>
         )}
       </Column>
-      <Countdown endsAt={section.endsAt} variant="pill" />
+      <Countdown endsAt={hasSectionTimer ? section.endsAt : attempt.deadline} variant="pill" />
     </Row>
   );
 }

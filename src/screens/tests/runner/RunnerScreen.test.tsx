@@ -5,6 +5,7 @@ import { buildQuestions } from '../../../../tests/support/testFactory';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
 import * as textModule from '../../../components/Text';
 import type { ScreenProps } from '../../../navigation/types';
+import { createAttemptActions } from '../../../store/attempts/attemptActions';
 import { createAttemptSync } from '../../../store/attempts/attemptSync';
 import { hideToast } from '../../../store/toastStore';
 import { useLocalAttempt } from '../common/useLocalAttempt';
@@ -92,6 +93,41 @@ it('keeps the screen awake', async () => {
   const setScreenAwake = jest.fn();
   await renderRunner({}, setScreenAwake);
   expect(setScreenAwake).toHaveBeenLastCalledWith(true);
+});
+
+describe('with two timed sections', () => {
+  const sections = ['Nursing', 'Aptitude'].map(title => ({
+    title,
+    questionCount: 3,
+    durationMin: 5,
+  }));
+
+  it('lists only the running section in the palette', async () => {
+    await renderRunner({ sections });
+    pressButton('All questions');
+    expect(screen.getAllByRole('button', { name: /^Question \d:/ })).toHaveLength(3);
+  });
+
+  it('replaces the question when its section ends', async () => {
+    await renderRunner({ sections });
+    await advanceTime(5 * MINUTE_MS);
+    expect(screen.getByText('Aptitude has started')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('opens the next section with no way back', async () => {
+    await renderRunner({ sections });
+    await advanceTime(5 * MINUTE_MS);
+    pressButton('Open section 2');
+    expect(screen.getByText('Question text 4')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Previous' })).toBeDisabled();
+  });
+
+  it('counts down to the deadline while a submission is queued', async () => {
+    const scope = await renderRunner({ sections });
+    act(() => scope.getInstance(createAttemptActions).submitAttempt(TEST_ID));
+    expect(screen.getByRole('timer', { name: '10:00 left' })).toBeOnTheScreen();
+  });
 });
 
 describe('after answering, skipping and flagging', () => {

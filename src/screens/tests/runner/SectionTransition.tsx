@@ -8,7 +8,7 @@ import { createAttemptActions } from '../../../store/attempts/attemptActions';
 import { formatShortDuration } from '../common/formatShortDuration';
 import { RunnerHeader, type RunnerProps } from './RunnerHeader';
 
-/** Stands between two sections, so that a tap meant for the old question cannot answer a new one. */
+/** Shown between two sections, so that a tap meant for the old question cannot answer a new one. */
 export function SectionTransition({ attempt, section }: RunnerProps): ReactNode {
   const { t } = useTranslation();
   const actions = useUserInstance(createAttemptActions);

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Sheet, StatRow, Text } from '../../../components';
+import { Button, Card, Column, Notice, Sheet, StatRow, Text } from '../../../components';
 import { useIsOnline } from '../../../hooks/useAppScope';
 import { Countdown } from '../common/Countdown';
 import type { RunnerProps } from './RunnerHeader';
@@ -32,11 +32,13 @@ export function SubmitSheet({
       onClose={onClose}
       title={t('tests.submit.title')}
       accessory={<Countdown endsAt={section.endsAt} />}
+      // Next, Finish and "Submit test" all occupy the bottom row. Cancel goes there, so that a
+      // repeated tap cannot confirm.
       footer={
-        <>
-          <Button label={t('tests.submit.cancel')} variant="secondary" fill onPress={onClose} />
-          <Button label={t('tests.submit.confirm')} fill onPress={onConfirm} />
-        </>
+        <Column gap="sm" fill>
+          <Button label={t('tests.submit.confirm')} onPress={onConfirm} />
+          <Button label={t('tests.submit.cancel')} variant="secondary" onPress={onClose} />
+        </Column>
       }
     >
       <Card>

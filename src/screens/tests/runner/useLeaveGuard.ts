@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { closeDialog, confirmAction } from '../../../store/dialogStore';
 
 /** Asks before the student leaves a running test. */
-export function useLeaveGuard(): void {
+export function useLeaveGuard(hasSections: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   usePreventRemove(true, async ({ data }) => {
     const canLeave = await confirmAction({
       title: t('tests.leave.title'),
-      message: t('tests.leave.message'),
+      message: t(hasSections ? 'tests.leave.sectionMessage' : 'tests.leave.message'),
       confirmLabel: t('tests.leave.confirm'),
       cancelLabel: t('tests.leave.cancel'),
     });

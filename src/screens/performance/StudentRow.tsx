@@ -4,22 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  ListRow,
-  RowGroup,
-  SectionHeader,
-  StateView,
-  type EmptyStateProps,
-} from '../../components';
-import { getLoadedData } from '../../hooks/loadState';
-import { useServices } from '../../hooks/useAppScope';
+import { Avatar, ListRow, type EmptyStateProps } from '../../components';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useSubscription } from '../../hooks/useSubscription';
 import { formatPercentage } from '../../i18n/formatFigures';
 import type { StudentFilter } from '../../services/firebase/performance';
-
-const PREVIEW_ROW_COUNT = 3;
 
 function describeStudent(t: TFunction, student: StudentRank, filter: StudentFilter): string {
   const { percentileDrop, recentResults, missedCount, rank, averagePercentage } = student;
@@ -64,40 +52,5 @@ export function StudentRow({ student, filter }: StudentRowProps): ReactNode {
       subtitleColor={filter === 'all' ? 'textSecondary' : 'error'}
       onPress={() => navigate('Performance', { studentId, batchId })}
     />
-  );
-}
-
-/** The students who most need attention under `filter`. */
-export function AttentionSection(params: { batchId: string; filter: StudentFilter }): ReactNode {
-  const { t } = useTranslation();
-  const { navigate } = useMainNavigation();
-  const { performance } = useServices();
-  const { batchId, filter } = params;
-  // The extra row tells whether there are more.
-  const state = useSubscription([batchId, filter], () =>
-    performance.subscribeToBatchRanks(batchId, filter, PREVIEW_ROW_COUNT + 1),
-  );
-  const hasMore = (getLoadedData(state)?.length ?? 0) > PREVIEW_ROW_COUNT;
-
-  return (
-    <>
-      <SectionHeader
-        title={t(`performance.batch.filters.${filter}`)}
-        action={
-          hasMore
-            ? { label: t('common.seeAll'), onPress: () => navigate('BatchStudents', params) }
-            : undefined
-        }
-      />
-      <RowGroup>
-        <StateView isCompact state={state} empty={getEmptyState(t, filter)}>
-          {students =>
-            students
-              .slice(0, PREVIEW_ROW_COUNT)
-              .map(student => <StudentRow key={student.id} student={student} filter={filter} />)
-          }
-        </StateView>
-      </RowGroup>
-    </>
   );
 }
