@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { pressButton } from './account';
 
 const PLOT_LEFT = 42;
 const PLOT_RIGHT_INSET = 10;
@@ -24,4 +25,21 @@ export async function getLeaderboardRows(page: Page) {
     .getByRole('group', { name: /^Rank \d+, / })
     .evaluateAll(rows => rows.map(row => row.getAttribute('aria-label')));
   return [...new Set(labels)].sort();
+}
+
+export function getChart(page: Page, metric = 'Score') {
+  return page.getByRole('img', { name: `${metric} chart` });
+}
+
+/** From a student's Home. */
+export async function openPerformance(page: Page) {
+  await pressButton(page, 'Performance');
+  await expect(page.getByRole('radio', { name: 'Score' })).toBeVisible();
+  await expect(getChart(page)).toBeVisible();
+}
+
+/** Returns the metric's chart. */
+export async function selectMetric(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+  return getChart(page, name);
 }

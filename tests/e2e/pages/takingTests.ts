@@ -46,8 +46,8 @@ export async function startTest(page: Page, testTitle: string): Promise<void> {
 
 /** Answers from the current question on, and stays on the last of them. Null skips a question. */
 export async function answerQuestions(page: Page, optionIndexes: (number | null)[]): Promise<void> {
-  for (const [position, optionIndex] of optionIndexes.entries()) {
-    if (position > 0) {
+  for (const [index, optionIndex] of optionIndexes.entries()) {
+    if (index > 0) {
       await getButton(page, 'Next').click();
     }
     if (optionIndex !== null) {

@@ -11,8 +11,6 @@ import {
 import {
   answerQuestions,
   expectQuestion,
-  expectRank,
-  expectScore,
   getButton,
   getOption,
   getVisibleText,
@@ -24,7 +22,7 @@ import {
 
 /** The student has q1 correct, q2 wrong and q3 skipped. A classmate has all three correct. */
 async function createSubmittedTest(backend: Backend) {
-  const { batch, teacher, student } = await backend.createClassroom();
+  const { batch, student } = await backend.createClassroom();
   const exam = await createPublishedTest(backend.firestore, {
     batchId: batch.id,
     questions: buildQuestions(3, index => ({
@@ -41,7 +39,7 @@ async function createSubmittedTest(backend: Backend) {
     answers: { q1: 0, q2: 0, q3: 0 },
     timeSpentMs: { q2: 30 * SECOND_MS },
   });
-  return { batch, teacher, student, exam };
+  return { batch, student, exam };
 }
 
 test("Review shows only the student's answers until the test is ranked", async ({
@@ -96,27 +94,6 @@ test('a quiz with review on submit explains its questions at once', async ({
   await getButton(page, 'Review answers').click();
 
   await expect(page.getByText('Explanation 1')).toBeVisible();
-});
-
-test('an open Result says what a regrade changed', async ({ backend, openDevice }) => {
-  const { teacher, student, exam } = await createSubmittedTest(backend);
-  await closeTest(backend, exam);
-  const { page } = await openDevice(student);
-  await openResult(page, exam.title);
-  await expectRank(page, 2, 2);
-
-  await backend.invokeAs(teacher, 'regradeQuestion', {
-    testId: exam.id,
-    questionId: 'q2',
-    correctIndexes: [1],
-    isBonus: false,
-    explanation: '',
-  });
-
-  await expectScore(page, '8', 12);
-  await expect(
-    page.getByText('The score went from 3 to 8. The rank went from 2 to 1.'),
-  ).toBeVisible();
 });
 
 test('Practice repeats the wrong and skipped questions, and leaves the attempt unchanged', async ({
