@@ -3,9 +3,14 @@ import { runCommand } from '../stack/lifecycle';
 import { runProcess, type CommandLine } from '../stack/processes';
 import { startThrowawayStack } from '../stack/startStack';
 
-// Usage: withStack.ts [--seed] <executable> [arguments]
+// Usage: withStack.ts [--seed] [--no-sweeps] <executable> [arguments]
 runCommand(async () => {
-  const shouldSeed = process.argv[2] === '--seed';
-  await startThrowawayStack(readStackAddress(), { shouldSeed });
-  await runProcess(process.argv.slice(shouldSeed ? 3 : 2) as CommandLine);
+  const args = process.argv.slice(2);
+  const executableIndex = args.findIndex(arg => !arg.startsWith('--'));
+  const flags = args.slice(0, executableIndex);
+  await startThrowawayStack(readStackAddress(), {
+    shouldSeed: flags.includes('--seed'),
+    shouldRunSweeps: !flags.includes('--no-sweeps'),
+  });
+  await runProcess(args.slice(executableIndex) as CommandLine);
 });

@@ -2,4 +2,6 @@ import { sweeps } from '../../functions/src/areas';
 import { scheduleSweeps } from './scheduleSweeps';
 import { serveFakes } from './serveFakes';
 
-void serveFakes().then(dependencies => scheduleSweeps(sweeps, dependencies));
+const scheduledSweeps = process.argv.includes('--no-sweeps') ? {} : sweeps;
+
+void serveFakes().then(dependencies => scheduleSweeps(scheduledSweeps, dependencies));

@@ -26,6 +26,8 @@ interface StackOptions {
   isPersistent: boolean;
   shouldReset: boolean;
   shouldSeed: boolean;
+  /** False leaves the sweeps to the command that uses the stack. Defaults to true. */
+  shouldRunSweeps?: boolean;
 }
 
 async function buildFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {
@@ -53,12 +55,17 @@ async function seedStack(address: StackAddress, allowsPartialSeed: boolean): Pro
   }
 }
 
-async function startDevServer(address: StackAddress, shouldWatch: boolean): Promise<void> {
+async function startDevServer(
+  address: StackAddress,
+  shouldWatch: boolean,
+  shouldRunSweeps: boolean,
+): Promise<void> {
+  const flags = shouldRunSweeps ? [] : ['--no-sweeps'];
   startService(
     'The dev server',
     shouldWatch
-      ? ['tsx', 'watch', '--clear-screen=false', DEV_SERVER_SCRIPT]
-      : getScriptCommand(DEV_SERVER_SCRIPT),
+      ? ['tsx', 'watch', '--clear-screen=false', DEV_SERVER_SCRIPT, ...flags]
+      : [...getScriptCommand(DEV_SERVER_SCRIPT), ...flags],
     { env: getStackEnvironment(address) },
   );
   await waitUntil(() => isListening(address, 'devServer'), DEV_SERVER_TIMEOUT_MS);
@@ -67,7 +74,7 @@ async function startDevServer(address: StackAddress, shouldWatch: boolean): Prom
 /** Starts the emulators and the dev server. They stop when the command exits. */
 export async function startStack(
   address: StackAddress,
-  { isPersistent, shouldReset, shouldSeed }: StackOptions,
+  { isPersistent, shouldReset, shouldSeed, shouldRunSweeps = true }: StackOptions,
 ): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsFree(address, [
@@ -101,7 +108,7 @@ export async function startStack(
   shouldKeepData = isPersistent;
 
   await Promise.all([
-    startDevServer(address, isPersistent),
+    startDevServer(address, isPersistent, shouldRunSweeps),
     // The first call loads the functions bundle.
     postJson(getFunctionUrl(address, 'getServerTime'), { data: {} }),
   ]);
@@ -110,7 +117,7 @@ export async function startStack(
 /** Starts a stack with its own ports and no saved data, and points child processes at it. */
 export async function startThrowawayStack(
   baseAddress: StackAddress,
-  options: Pick<StackOptions, 'shouldSeed'>,
+  options: Pick<StackOptions, 'shouldSeed' | 'shouldRunSweeps'>,
 ): Promise<void> {
   const address = { ...baseAddress, portOffset: baseAddress.portOffset + THROWAWAY_PORT_OFFSET };
   Object.assign(process.env, getStackEnvironment(address));
