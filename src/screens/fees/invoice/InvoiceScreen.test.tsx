@@ -5,7 +5,13 @@ import { createConstantSubscription } from '../../../services/subscription';
 import { unconfiguredPaymentGateway } from '../../../services/vendors/paymentGateway';
 import { InvoiceScreen } from './InvoiceScreen';
 
-async function renderInvoice({ invoice = {}, refunds = [], gateway = {}, ...options } = {}) {
+async function renderInvoice({
+  invoice = {},
+  refunds = [],
+  gateway = {},
+  services = {},
+  ...options
+} = {}) {
   let observer;
   const emitInvoice = fields => act(() => observer.onData(buildInvoice(fields)));
   const paymentGateway = {
@@ -24,7 +30,7 @@ async function renderInvoice({ invoice = {}, refunds = [], gateway = {}, ...opti
     subscribeToInvoiceRefunds: () => createConstantSubscription(refunds),
   };
   await renderWithServices(<InvoiceScreen route={{ params: { invoiceId: 'january_asha' } }} />, {
-    services: { invoices, paymentGateway },
+    services: { invoices, paymentGateway, ...services },
     ...options,
   });
   emitInvoice(invoice);
@@ -76,14 +82,32 @@ it('offers no payment on a cancelled invoice', async () => {
   expect(screen.queryByRole('button', { name: /pay/i })).toBeNull();
 });
 
-it('offers an admin Cancel instead of Pay', async () => {
+it('offers an admin Record payment and Cancel instead of Pay', async () => {
   await renderInvoice({ profile: { role: 'admin' } });
   expect(screen.getByRole('button', { name: 'Cancel invoice' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /pay/i })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Record payment' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
 });
 
 it('tells the payer of a refund', async () => {
   const refund = { id: 'pay_2', reason: 'already_paid', amountPaise: 450_000, isRefunded: false };
   await renderInvoice({ refunds: [refund] });
   expect(screen.getByText(/₹4,500 is due to be refunded/)).toBeOnTheScreen();
+});
+
+it("sends the admin's method and reference", async () => {
+  const callFunction = jest.fn(async () => undefined);
+  await renderInvoice({ profile: { role: 'admin' }, services: { callFunction } });
+  fireEvent.press(screen.getByRole('button', { name: 'Record payment' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Cheque' }));
+  fireEvent.changeText(screen.getByLabelText('Reference (optional)'), ' 004512 ');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Received ₹4,500' }));
+
+  await screen.findByText('Payment recorded.');
+  expect(callFunction).toHaveBeenCalledWith('settleInvoice', {
+    invoiceId: 'january_asha',
+    method: 'cheque',
+    reference: '004512',
+  });
 });
