@@ -17,6 +17,12 @@ it.each([
   '"Asha";"9876543210"',
   "\ufeff'9876543210",
   'Asha - 9876543210 (mother)',
+  '14 Asha Verma 9876543210',
+  '7 98765 43210',
+  'Asha,9876543210.0',
+  'Asha,9876543210,12-05-2001',
+  '2001-05-12 10:30:00 98765 43210',
+  'Asha,9876543210,12500.00',
 ])('finds the phone number in %j', line => {
   expect(parseContacts(line)).toEqual([PHONE]);
 });
@@ -27,6 +33,18 @@ it('finds an email beside a name', () => {
 
 it('finds several numbers on one line', () => {
   expect(parseContacts('9876543210, 9123456789')).toEqual([PHONE, '+919123456789']);
+});
+
+it('finds numbers that only a space separates', () => {
+  expect(parseContacts('98765 43210 9123456789')).toEqual([PHONE, '+919123456789']);
+});
+
+it('finds a number and an email in one cell', () => {
+  expect(parseContacts('9876543210 asha@example.com.')).toEqual([PHONE, 'asha@example.com']);
+});
+
+it.each(['+44 7911123456', '98765432101', '9.87654E+09'])('reports %j as invalid', line => {
+  expect(parseContacts(line)).toEqual([null]);
 });
 
 it('reports an invalid number beside a valid one', () => {

@@ -6,6 +6,14 @@ export const MAX_CONTACT_LIST_LENGTH = 100_000;
 
 /** A cell with this many digits is meant as a phone number, not as a roll number. */
 const MIN_PHONE_DIGIT_COUNT = 7;
+const PHONE_CANDIDATE_PATTERN = /\b\d{5}[ -]\d{5}\b|\d{7,}/g;
+const FOREIGN_CODE_PATTERN = /\+(?!91)/;
+const EMAIL_CANDIDATE_PATTERN = /(?<![^\s<>"'():])[^\s<>"'():@]*@[^\s<>"'()]*/g;
+/** `12-05-2001`, `12.5.2001` or `2001-05-12`, with an optional time. */
+const DATE_PATTERN =
+  /\b(?:\d\d?[-.]\d\d?[-.](?:19|20)\d\d|(?:19|20)\d\d-\d\d-\d\d)(?:[ T]\d\d?:[\d:]+)?(?!\d)/g;
+/** The paise of an amount do not count towards MIN_PHONE_DIGIT_COUNT. */
+const DECIMALS_PATTERN = /\.\d\d?$/;
 
 export interface ContactEntry {
   lineNumber: number;
@@ -14,18 +22,27 @@ export interface ContactEntry {
   contact: string | null;
 }
 
-function parseContact(cell: string): string | null {
-  const emailText = cell.split(/[\s<>"']+/).find(word => word.includes('@'));
-  if (emailText) {
-    return emailSchema.safeParse(emailText).data ?? null;
-  }
+function parsePhones(text: string): (string | null)[] {
   // Removes list numbering, then a name or quotes before and after the number.
-  const phoneText = /[+\d].*\d/.exec(cell.replace(/^\d{1,3}[.)](?=\D|\d{10}$)/, ''))?.[0];
-  return normalizePhone(phoneText ?? '');
+  const phoneText = /[+\d].*\d/.exec(text.replace(/^\d{1,3}[.)](?=\D|\d{10}$)/, ''))?.[0] ?? '';
+  const phone = normalizePhone(phoneText);
+  if (phone !== null || FOREIGN_CODE_PATTERN.test(phoneText)) {
+    return [phone];
+  }
+  // Spaces alone can separate a number from a roll number, or from another number.
+  const candidates = phoneText.match(PHONE_CANDIDATE_PATTERN);
+  return candidates?.map(normalizePhone) ?? [null];
 }
 
-function isContactCell(cell: string): boolean {
-  return cell.includes('@') || cell.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
+/** Returns null for each part of `cell` that is meant as a contact but is not a valid one. */
+function parseCell(cell: string): (string | null)[] {
+  const emails = (cell.match(EMAIL_CANDIDATE_PATTERN) ?? []).map(
+    text => emailSchema.safeParse(text.replace(/\.$/, '')).data ?? null,
+  );
+  const otherText = cell.replace(EMAIL_CANDIDATE_PATTERN, '').replace(DATE_PATTERN, '');
+  const hasPhone =
+    otherText.replace(DECIMALS_PATTERN, '').replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
+  return [...(hasPhone ? parsePhones(otherText) : []), ...emails];
 }
 
 /** Finds the phone numbers and emails in pasted text. Every non-blank line yields an entry. */
@@ -38,10 +55,11 @@ export function parseContactList(text: string): ContactEntry[] {
         .split(/[,;\t|/]/)
         .map(cell => cell.trim())
         .filter(cell => cell !== '');
-      const contactCells = cells.filter(isContactCell);
-      if (cells.length > 0 && contactCells.length === 0) {
-        return [{ lineNumber, text: line.trim(), contact: null }];
-      }
-      return contactCells.map(cell => ({ lineNumber, text: cell, contact: parseContact(cell) }));
+      const entries = cells.flatMap(cell =>
+        parseCell(cell).map(contact => ({ lineNumber, text: cell, contact })),
+      );
+      return cells.length > 0 && entries.length === 0
+        ? [{ lineNumber, text: line.trim(), contact: null }]
+        : entries;
     });
 }
