@@ -2,6 +2,7 @@ import { DAY_MS, type UserProfile } from '@lamplight/domain';
 import { createDirectInvoker } from '../../dev/directInvoker';
 import { createFakePaymentProvider } from '../../dev/fakes/payments/functions';
 import { getPhoneCodeReference } from '../../functions/src/accounts/phoneSignIn';
+import { changeRole } from '../../functions/src/admin/setRole';
 import { findDocument } from '../../functions/src/common/documents';
 import { unconfiguredMediaRemover } from '../../functions/src/deletion/mediaRemover';
 import { createInvoiceScenario, listInvoices, listRefunds, reportPayment } from '../support/fees';
@@ -9,7 +10,7 @@ import { expectErrorCode, setUpBackend } from '../support/integration';
 import { findTraces } from '../support/userTraces';
 
 const backend = setUpBackend({ overrides: { paymentProvider: createFakePaymentProvider() } });
-const removeDirectory = jest.mocked(backend.mediaRemover.removeDirectory);
+const { copyFile, removeDirectory } = jest.mocked(backend.mediaRemover);
 
 function findProfile(user) {
   return findDocument<UserProfile>(backend.firestore.doc(`users/${user.id}`));
@@ -207,40 +208,59 @@ describe("a deleted student's invoice", () => {
 });
 
 describe("a deleted teacher's", () => {
-  it.each([
-    ['testQuestions', questions => ({ questions })],
-    ['testDrafts', questions => ({ authorId: 'other', revision: 1, content: { questions } })],
-    ['doubts', ([question]) => ({ studentId: 'other', question })],
-  ])('question image is cleared from %s', async (collectionName, buildDocument) => {
+  const COPY_URL = 'memory://institute/copy';
+  const OTHER_QUESTION = { text: 'Name the rhythm', imageUrl: 'memory://users/other/b.jpg' };
+  const buildQuestion = imageUrl => ({ text: 'Name the wave', imageUrl });
+
+  beforeEach(() => copyFile.mockResolvedValue(COPY_URL));
+
+  async function createDocument(path, buildFields) {
     const teacher = await backend.createUser('teacher');
-    const reference = backend.firestore.doc(`${collectionName}/a`);
-    const otherQuestion = { text: 'Name the rhythm', imageUrl: 'memory://users/other/b.jpg' };
-    const question = { text: 'Name the wave', imageUrl: `memory://users/${teacher.id}/a.jpg` };
-    await reference.set(buildDocument([question, otherQuestion]));
+    const reference = backend.firestore.doc(path);
+    await reference.set(buildFields(`memory://users/${teacher.id}/file`, teacher.id));
+    return { teacher, getFields: async () => (await reference.get()).data() };
+  }
 
+  const buildPaper = url => ({ questions: [buildQuestion(url), OTHER_QUESTION] });
+  const buildMaterial = (url, authorId) => ({ authorId, url, contentId: 'v1', isDeleted: false });
+
+  it.each([
+    ['testQuestions', buildPaper],
+    ['testDrafts', url => ({ authorId: 'other', content: buildPaper(url) })],
+    ['doubts', url => ({ studentId: 'other', question: buildQuestion(url) })],
+  ])('question image is replaced by a copy in %s', async (collectionName, buildFields) => {
+    const { teacher, getFields } = await createDocument(`${collectionName}/a`, buildFields);
     await deleteUser(teacher);
-
-    const { revision: _revision, ...expectedFields } = buildDocument([
-      { ...question, imageUrl: null },
-      otherQuestion,
-    ]);
-    expect((await reference.get()).data()).toMatchObject(expectedFields);
+    expect(await getFields()).toMatchObject(buildFields(COPY_URL));
   });
 
-  it.each([
-    ['note', false],
-    ['pdf', true],
-  ])('material of type %s gets isDeleted %s', async (type, isDeleted) => {
-    const teacher = await backend.createUser('teacher');
-    const reference = backend.firestore.doc('materials/a');
-    await reference.set({ authorId: teacher.id, type, isDeleted: false, modifiedAt: 0 });
-
+  it('question image is copied although their role has changed', async () => {
+    const { teacher, getFields } = await createDocument('testQuestions/a', buildPaper);
+    await changeRole(backend, teacher.id, 'student');
     await deleteUser(teacher);
+    expect(await getFields()).toEqual(buildPaper(COPY_URL));
+  });
 
-    expect((await reference.get()).data()).toMatchObject({
-      authorId: '',
-      isDeleted,
+  it('material passes to the institute with a copy of its file', async () => {
+    const { teacher, getFields } = await createDocument('materials/a', buildMaterial);
+    await deleteUser(teacher);
+    expect(await getFields()).toEqual({
+      ...buildMaterial(COPY_URL, ''),
       modifiedAt: backend.getCurrentTime(),
     });
+  });
+
+  it('material is deleted when its file does not exist', async () => {
+    const { teacher, getFields } = await createDocument('materials/a', buildMaterial);
+    copyFile.mockResolvedValue(null);
+    await deleteUser(teacher);
+    expect(await getFields()).toMatchObject({ url: null, isDeleted: true });
+  });
+
+  it('files are not removed when a copy fails', async () => {
+    const { teacher } = await createDocument('materials/a', buildMaterial);
+    copyFile.mockRejectedValue(new Error('media vendor is unreachable'));
+    await expect(deleteUser(teacher)).rejects.toThrow('unreachable');
+    expect(removeDirectory).not.toHaveBeenCalled();
   });
 });

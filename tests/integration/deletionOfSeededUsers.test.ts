@@ -1,4 +1,4 @@
-import { formatLeaderboardName, MINUTE_MS, type Attempt } from '@lamplight/domain';
+import { formatLeaderboardName, MINUTE_MS, type Attempt, type Material } from '@lamplight/domain';
 import express from 'express';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -7,6 +7,7 @@ import path from 'node:path';
 import { LOOPBACK_HOST } from '../../dev/addresses';
 import { getFakeUrl } from '../../dev/fakes/getFakeUrl';
 import { createMediaControls } from '../../dev/fakes/media/controls';
+import { toStoredUrl } from '../../dev/fakes/media/urls';
 import { createFakesRouter } from '../../dev/fakes/server';
 import { seedDatabase } from '../../dev/seed';
 import { readStackAddress } from '../../dev/stack/environment';
@@ -26,7 +27,7 @@ const { asha, sunita, meera, kavita } = TEST_LOGINS;
 const dataDirectory = mkdtempSync(path.join(tmpdir(), 'lamplight-deletion-'));
 const fakesController = new AbortController();
 let server, backend, media;
-let initialRanks, initialInvoices;
+let initialRanks, initialInvoices, initialMaterialUrls;
 
 function listIdentifiers({ id, name, email, phone }: TestLogin) {
   return [id, name, formatLeaderboardName(name), email, ...(phone ? [phone.slice(-10)] : [])];
@@ -45,6 +46,11 @@ async function listClassmateRanks() {
   return attempts
     .filter(({ studentId, rank }) => studentId !== asha.id && rank !== null)
     .map(({ id, rank, percentile, attemptCount }) => ({ id, rank, percentile, attemptCount }));
+}
+
+async function listMaterialUrls() {
+  const materials = await listDocuments<Material>(backend.firestore.collection('materials'));
+  return materials.flatMap(({ url }) => url ?? []);
 }
 
 async function runBackgroundWork() {
@@ -74,6 +80,7 @@ beforeAll(async () => {
   await seedDatabase(backend);
   initialRanks = await listClassmateRanks();
   initialInvoices = await listInvoices(backend);
+  initialMaterialUrls = await listMaterialUrls();
 });
 
 afterAll(async () => {
@@ -122,4 +129,13 @@ it('keeps every invoice', async () => {
       .map(({ issueId, amountPaise, status }) => [issueId, amountPaise, status].join())
       .sort();
   expect(summarize(await listInvoices(backend))).toEqual(summarize(initialInvoices));
+});
+
+it('keeps the file of every material', async () => {
+  const storedUrls = (await media.listFiles('institute/'))
+    .concat(await media.listFiles('users/'))
+    .map(file => toStoredUrl(file.path));
+  const materialUrls = await listMaterialUrls();
+  expect(materialUrls).toHaveLength(initialMaterialUrls.length);
+  expect(storedUrls).toEqual(expect.arrayContaining(materialUrls));
 });

@@ -1,9 +1,12 @@
 import { json, Router } from 'express';
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 import type { FakeServerContext } from '../types';
 import { createDiskStore, getFileName } from './diskStore';
 
 const prefixSchema = z.object({ pathPrefix: z.string().min(1) });
+const copySchema = z.object({ sourcePath: z.string(), targetPath: z.string() });
 const failureSchema = prefixSchema.extend({ skipCount: z.number().int().nonnegative() });
 
 export function createMediaRouter({
@@ -48,6 +51,17 @@ export function createMediaRouter({
     const files = store.listFiles(prefixSchema.parse(request.body).pathPrefix);
     files.forEach(file => store.removeFile(file.path));
     response.sendStatus(204);
+  });
+
+  // Responds with whether the source file exists.
+  router.post('/copy-file', json(), async (request, response) => {
+    const { sourcePath, targetPath } = copySchema.parse(request.body);
+    const file = store.findFile(sourcePath);
+    if (file) {
+      const content = createReadStream(path.join(dataDirectory, getFileName(sourcePath)));
+      await store.writeFile(targetPath, file.mimeType, content);
+    }
+    response.json(file !== undefined);
   });
 
   router.post('/fail-upload', json(), (request, response) => {

@@ -31,6 +31,8 @@ export interface UserProfile extends EditableProfile {
   deletionRequestedAt: number | null;
   /** Set when deletion starts. Rules and callables refuse a blocked account. */
   isBlocked: boolean;
+  /** Set when the user loses the teacher role. */
+  isFormerTeacher?: boolean;
   /** The batches that a student is enrolled in, or that a teacher teaches. */
   batchIds: string[];
   courseIds: string[];

@@ -63,6 +63,7 @@ export async function changeRole(
       await assertAnotherAdminExists(firestore, transaction, userId);
     } else if (user.role === 'teacher') {
       removeFromTaughtBatches(firestore, transaction, user);
+      transaction.update(userReference, { isFormerTeacher: true } satisfies Partial<UserProfile>);
     } else {
       await assertNoEnrolmentOrLink(firestore, transaction, user);
     }

@@ -4,6 +4,7 @@ import { warn } from 'firebase-functions/logger';
 import { getPhoneCodeReference } from '../accounts/phoneSignIn';
 import { assertAnotherAdminExists, removeFromTaughtBatches } from '../admin/setRole';
 import { findDocument } from '../common/documents';
+import { deleteMatches } from '../common/queryWrites';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
 import { anonymizeInvoices } from '../fees/anonymizeInvoices';
@@ -11,14 +12,15 @@ import { eraseMessagingData } from '../notifications/eraseMessagingData';
 import { removeUserLinks } from '../parents/removeLinks';
 import { eraseAuthoredContent } from './eraseAuthoredContent';
 import { eraseStudentRecords } from './eraseStudentRecords';
+import { getMediaDirectory } from './institute';
 
-/** Returns false when there is no profile, which means that the deletion is complete. */
-function blockProfile(firestore: Firestore, userId: string): Promise<boolean> {
+/** Returns the profile. Returns null when there is none, which means that the deletion is complete. */
+function blockProfile(firestore: Firestore, userId: string): Promise<UserProfile | null> {
   const reference = firestore.doc(`users/${userId}`);
   return firestore.runTransaction(async transaction => {
     const user = await findDocument<UserProfile>(reference, transaction);
     if (user === null) {
-      return false;
+      return null;
     }
     if (user.deletionRequestedAt === null) {
       throw new AppError('deletion_not_requested', `user ${userId} has no deletion request`);
@@ -29,7 +31,7 @@ function blockProfile(firestore: Firestore, userId: string): Promise<boolean> {
       removeFromTaughtBatches(firestore, transaction, user);
     }
     transaction.update(reference, { isBlocked: true });
-    return true;
+    return user;
   });
 }
 
@@ -47,7 +49,7 @@ async function updateAccountIfPresent(
 
 async function removeMedia({ mediaRemover }: Dependencies, userId: string): Promise<void> {
   try {
-    await mediaRemover.removeDirectory(`users/${userId}/`);
+    await mediaRemover.removeDirectory(getMediaDirectory(userId));
   } catch (error) {
     if (!hasErrorCode(error, 'not_configured')) {
       throw error;
@@ -61,7 +63,7 @@ async function deleteProfile(firestore: Firestore, userId: string): Promise<void
   const profileReference = firestore.doc(`users/${userId}`);
   const contactReference = firestore.doc(`contactDetails/${userId}`);
   for (const subcollection of await profileReference.listCollections()) {
-    await firestore.recursiveDelete(subcollection);
+    await deleteMatches(subcollection);
   }
   const contactDetails = await findDocument<ContactDetails>(contactReference);
   const writeBatch = firestore.batch().delete(profileReference).delete(contactReference);
@@ -80,14 +82,15 @@ export const completeDeletion: CallableHandler<'completeDeletion'> = async (
   { userId },
 ) => {
   const { firestore, auth } = context;
-  if (!(await blockProfile(firestore, userId))) {
+  const user = await blockProfile(firestore, userId);
+  if (user === null) {
     return;
   }
   await updateAccountIfPresent(context, userId, () => auth.updateUser(userId, { disabled: true }));
 
   await removeUserLinks(firestore, userId);
   await eraseStudentRecords(context, userId);
-  await eraseAuthoredContent(context, userId);
+  await eraseAuthoredContent(context, user);
   await anonymizeInvoices(firestore, userId);
   // After the documents whose triggers and webhooks can still enqueue a notification.
   await eraseMessagingData(context, userId);

@@ -1,22 +1,45 @@
-import type { Assignment, ClassSession, Material, Test } from '@lamplight/domain';
-import type { Dependencies } from '../dependencies';
+import type { Assignment, ClassSession, Material, Test, UserProfile } from '@lamplight/domain';
+import type { Query } from 'firebase-admin/firestore';
+import { toDocument } from '../common/documents';
 import { deleteMatches, updateMatches } from '../common/queryWrites';
-import { removeQuestionImages } from './removeQuestionImages';
+import type { Dependencies } from '../dependencies';
+import { getMediaDirectory, INSTITUTE_ID, INSTITUTE_NAME } from './institute';
+import { transferQuestionImages } from './transferQuestionImages';
 
-// Content that students still need passes to the institute, whose name needs no translation.
-const INSTITUTE_ID = '';
-const INSTITUTE_NAME = 'Lamplight';
+/** Commits one material at a time, so that a run that times out on large files makes progress. */
+async function transferMaterials(
+  { mediaRemover, getCurrentTime }: Dependencies,
+  materials: Query,
+): Promise<void> {
+  for (const snapshot of (await materials.get()).docs) {
+    const { url, contentId } = toDocument<Material>(snapshot);
+    const changes: Partial<Material> = { authorId: INSTITUTE_ID };
+    if (url) {
+      const path = `${getMediaDirectory(INSTITUTE_ID)}materials/${contentId}/file`;
+      changes.url = await mediaRemover.copyFile(url, path);
+      changes.isDeleted = changes.url === null;
+    }
+    await snapshot.ref.update({ ...changes, modifiedAt: getCurrentTime() });
+  }
+}
 
+/** Deletes the user's drafts and replies, and passes what students still need to the institute. */
 export async function eraseAuthoredContent(
-  { firestore, getCurrentTime }: Dependencies,
-  userId: string,
+  dependencies: Dependencies,
+  user: UserProfile,
 ): Promise<void> {
   const queryAuthored = (collectionName: string, field = 'authorId') =>
-    firestore.collection(collectionName).where(field, '==', userId);
+    dependencies.firestore.collection(collectionName).where(field, '==', user.id);
 
   await deleteMatches(queryAuthored('testDrafts'));
   await deleteMatches(queryAuthored('doubtReplies'));
-  await removeQuestionImages(firestore, userId);
+
+  // The transfer reads every paper, so it is skipped for users who cannot have written a question.
+  const hasTaught = user.role === 'teacher' || user.isFormerTeacher;
+  if (hasTaught || !(await queryAuthored('tests').limit(1).select().get()).empty) {
+    await transferQuestionImages(dependencies, user.id);
+  }
+  await transferMaterials(dependencies, queryAuthored('materials'));
 
   await updateMatches(queryAuthored('tests'), {
     authorId: INSTITUTE_ID,
@@ -29,16 +52,4 @@ export async function eraseAuthoredContent(
   await updateMatches(queryAuthored('assignments'), {
     authorId: INSTITUTE_ID,
   } satisfies Partial<Assignment>);
-
-  // A note has no file, so it stays. The rest become tombstones, by which devices drop their copies.
-  const materialChanges: Partial<Material> = {
-    authorId: INSTITUTE_ID,
-    modifiedAt: getCurrentTime(),
-  };
-  await updateMatches(queryAuthored('materials').where('type', '==', 'note'), materialChanges);
-  await updateMatches(queryAuthored('materials'), {
-    ...materialChanges,
-    url: null,
-    isDeleted: true,
-  } satisfies Partial<Material>);
 }
