@@ -11,7 +11,13 @@ const UNENROLLED_STUDENT_COUNT = 3;
 
 async function signUp(context: SeedContext, login: TestLogin): Promise<void> {
   const { id, role, name, email, phone } = login;
-  await context.auth.createUser({ uid: id, email, password: TEST_PASSWORD, phoneNumber: phone });
+  await context.auth.createUser({
+    uid: id,
+    email,
+    emailVerified: true,
+    password: TEST_PASSWORD,
+    phoneNumber: phone,
+  });
   await context.invokeAs({ id }, 'createProfile', {
     role: role === 'parent' ? 'parent' : 'student',
     name,

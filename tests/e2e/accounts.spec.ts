@@ -37,13 +37,14 @@ test('acceptance 1: a new student signs up and sees empty classes, tests and fee
   await expect(page.getByText(/No fees/)).toBeVisible();
 });
 
-test('a wrong code reports the remaining tries', async ({ openDevice }) => {
+test('a wrong code is cleared, and the remaining tries are reported', async ({ openDevice }) => {
   const { page } = await openDevice();
   const code = await requestCode(page);
 
   await fillField(page, '6-digit code', code === '000000' ? '111111' : '000000');
 
   await expect(page.getByText("That code isn't right. You have 4 tries left.")).toBeVisible();
+  await expect(page.getByRole('textbox', { name: '6-digit code' })).toHaveValue('');
 });
 
 test('an email sign-up survives an offline restart', async ({ openDevice }) => {

@@ -13,9 +13,20 @@ async function readField(path, field) {
 
 describe('createProfile', () => {
   it("copies the account's email to the directory", async () => {
-    const { uid } = await backend.auth.createUser({ email: 'asha@example.com' });
+    const { uid } = await backend.auth.createUser({
+      email: 'asha@example.com',
+      emailVerified: true,
+    });
     await backend.invokeAs({ id: uid }, 'createProfile', PROFILE);
     expect(await readField(`contactDetails/${uid}`, 'email')).toBe('asha@example.com');
+  });
+
+  it('rejects an account whose email is not verified', async () => {
+    const { uid } = await backend.auth.createUser({ email: 'unverified@example.com' });
+    await expectErrorCode(
+      backend.invokeAs({ id: uid }, 'createProfile', PROFILE),
+      'email_not_verified',
+    );
   });
 
   it.each(['teacher', 'admin'])('rejects the role %s', async role => {

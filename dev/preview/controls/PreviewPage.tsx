@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { getFakeUrl } from '../../fakes/getFakeUrl';
 import { isSwitchedOffline, switchOffline } from '../phoneControls';
 import { address } from '../tab';
+import { LastEmailControl } from './LastEmailControl';
 import { LastSmsControl } from './LastSmsControl';
 import { PaymentOutcomeControl } from './PaymentOutcomeControl';
 import { TestLoginControl } from './TestLoginControl';
@@ -17,6 +18,7 @@ export function PreviewPage(): ReactNode {
         <h1>Lamplight preview</h1>
         <TestLoginControl switchUser={userId => getPhoneWindow().switchUser(userId)} />
         <LastSmsControl />
+        <LastEmailControl />
         <section>
           <h2>Device</h2>
           <label>

@@ -33,5 +33,6 @@ export type AccountErrorCode =
   | 'credentials_invalid'
   | 'email_in_use'
   | 'email_invalid'
+  | 'email_not_verified'
   | 'password_too_short'
   | 'account_blocked';

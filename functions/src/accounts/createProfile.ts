@@ -19,6 +19,10 @@ export const createProfile: CallableHandler<'createProfile'> = async (context, r
     if ((await transaction.get(profileReference)).exists) {
       return;
     }
+    // Admins find, enrol and promote people by the address that the directory lists.
+    if (account.email && !account.emailVerified) {
+      throw new AppError('email_not_verified', `account ${identity.uid} has an unverified email`);
+    }
     const examTarget = role === 'student' ? request.examTarget : null;
     transaction.set(
       profileReference,

@@ -1,7 +1,7 @@
 import { profileFormSchema } from '@lamplight/domain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -15,10 +15,12 @@ import {
   TabHeader,
   TextField,
 } from '../../components';
+import { useServices } from '../../hooks/useAppScope';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignOut } from '../../hooks/useSignOut';
 import { ProfileFields } from './ProfileFields';
 import { useProfileSetup, type ProfileSetup } from './useProfileSetup';
+import { VerifyEmailScreen } from './VerifyEmailScreen';
 
 const ROLE_OPTIONS = [
   { value: 'student', icon: GraduationCap, tone: 'accent' },
@@ -50,7 +52,7 @@ interface ProfileSetupScreenProps {
   onPendingChange: (isPending: boolean) => void;
 }
 
-export function ProfileSetupScreen({ onPendingChange }: ProfileSetupScreenProps): ReactNode {
+function ProfileForm({ onPendingChange }: ProfileSetupScreenProps): ReactNode {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const { completeSetup, ...setup } = useProfileSetup(onPendingChange);
@@ -101,5 +103,17 @@ export function ProfileSetupScreen({ onPendingChange }: ProfileSetupScreenProps)
         )}
       </ScrollContent>
     </Screen>
+  );
+}
+
+/** An account with an email address verifies it before it gets a profile. */
+export function ProfileSetupScreen(props: ProfileSetupScreenProps): ReactNode {
+  const { auth } = useServices();
+  const [account, setAccount] = useState(auth.getAccount);
+
+  return account?.email && !account.isEmailVerified ? (
+    <VerifyEmailScreen email={account.email} onVerified={() => setAccount(auth.getAccount())} />
+  ) : (
+    <ProfileForm {...props} />
   );
 }

@@ -1,7 +1,13 @@
-import { formatPhone, OTP_LENGTH, OTP_RESEND_INTERVAL_MS, SECOND_MS } from '@lamplight/domain';
-import { useState, type ReactNode } from 'react';
+import {
+  formatPhone,
+  hasErrorCode,
+  OTP_LENGTH,
+  OTP_RESEND_INTERVAL_MS,
+  SECOND_MS,
+} from '@lamplight/domain';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OtpInput } from 'react-native-otp-entry';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { Button, ErrorNotice } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useAppScope } from '../../hooks/useAppScope';
@@ -11,7 +17,7 @@ import { showToast } from '../../store/toastStore';
 import { createThemedStyles, radii, spacing, typography, useTheme } from '../../theme';
 import { AuthFormScreen } from './AuthFormScreen';
 
-function ResendButton({ phone }: { phone: string }): ReactNode {
+function ResendButton({ phone, onSent }: { phone: string; onSent: () => void }): ReactNode {
   const { t } = useTranslation();
   const { services, serverClock } = useAppScope();
   const [sentAt, setSentAt] = useState(serverClock.getTime);
@@ -21,6 +27,7 @@ function ResendButton({ phone }: { phone: string }): ReactNode {
   const resendCode = useAction(async () => {
     await services.callFunction('requestCode', { phone });
     setSentAt(serverClock.getTime());
+    onSent();
     showToast(t('auth.code.resent'));
   });
 
@@ -42,11 +49,25 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>): Reac
   const styles = useStyles();
   const { auth, callFunction } = useAppScope().services;
   const [enteredCode, setEnteredCode] = useState('');
+  const inputRef = useRef<OtpInputRef>(null);
+
+  function clearCode(): void {
+    inputRef.current?.clear();
+    setEnteredCode('');
+  }
 
   const verifyCode = useAction(
     async (code: string) => {
-      const { customToken } = await callFunction('verifyCode', { phone, code });
-      await auth.signInWithToken(customToken);
+      try {
+        const { customToken } = await callFunction('verifyCode', { phone, code });
+        await auth.signInWithToken(customToken);
+      } catch (error) {
+        // Sending the same wrong code again would use up another try.
+        if (hasErrorCode(error, 'code_incorrect')) {
+          clearCode();
+        }
+        throw error;
+      }
     },
     { errorDisplay: 'inline' },
   );
@@ -57,6 +78,7 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>): Reac
       message={t('auth.code.message', { phone: formatPhone(phone) })}
     >
       <OtpInput
+        ref={inputRef}
         numberOfDigits={OTP_LENGTH}
         focusColor={colors.selected}
         onTextChange={setEnteredCode}
@@ -75,7 +97,13 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>): Reac
         isLoading={verifyCode.isPending}
         onPress={() => verifyCode.run(enteredCode)}
       />
-      <ResendButton phone={phone} />
+      <ResendButton
+        phone={phone}
+        onSent={() => {
+          clearCode();
+          verifyCode.reset();
+        }}
+      />
     </AuthFormScreen>
   );
 }

@@ -20,6 +20,7 @@ import { THEME_PREFERENCES } from '../../store/settingsStore';
 import { MaterialStorageRow } from '../material/MaterialStorageRow';
 import { DeletionRow } from './DeletionRow';
 import { LanguagePills } from './LanguagePills';
+import { SignInAccountRow } from './SignInAccountRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -58,6 +59,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </RowGroup>
         <SectionHeader title={t('settings.account')} />
         <RowGroup>
+          <SignInAccountRow />
           <SignOutRow />
           <DeletionRow />
         </RowGroup>

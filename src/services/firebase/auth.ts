@@ -1,11 +1,14 @@
-import { isStaffRole, type Language, type Role } from '@lamplight/domain';
+import { AppError, isStaffRole, type Language, type Role } from '@lamplight/domain';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
+  reload,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  type User,
 } from 'firebase/auth';
 import type { Unsubscribe } from '../device';
 import type { FirebaseClient } from './client';
@@ -14,6 +17,13 @@ import { mapErrors } from './errors';
 const MAX_REFRESH_COUNT = 5;
 const REFRESH_BACKOFF_MS = 500;
 
+/** What the user signs in with. */
+export interface SignInAccount {
+  phone: string | null;
+  email: string | null;
+  isEmailVerified: boolean;
+}
+
 export interface AuthService {
   /** Calls `listener` once the stored sign-in has been read, then on each change. */
   subscribeToUserId(listener: (userId: string | null) => void): Unsubscribe;
@@ -21,12 +31,23 @@ export interface AuthService {
   signUpWithEmail(email: string, password: string): Promise<void>;
   signInWithToken(customToken: string): Promise<void>;
   sendPasswordReset(email: string, language: Language): Promise<void>;
+  /** As of the sign-in or the last `reloadAccount`. Null when signed out. */
+  getAccount(): SignInAccount | null;
+  reloadAccount(): Promise<void>;
+  sendVerificationEmail(language: Language): Promise<void>;
   /** Refreshes the ID token when it lacks the claim that a staff `role` needs. */
   ensureRoleClaim(role: Role): Promise<void>;
   signOut(): Promise<void>;
 }
 
 export function createAuthService({ auth }: FirebaseClient): AuthService {
+  function getCurrentUser(): User {
+    if (auth.currentUser === null) {
+      throw new AppError('unauthenticated', 'auth.currentUser is null');
+    }
+    return auth.currentUser;
+  }
+
   return {
     subscribeToUserId: listener => onAuthStateChanged(auth, user => listener(user?.uid ?? null)),
 
@@ -45,6 +66,20 @@ export function createAuthService({ auth }: FirebaseClient): AuthService {
     sendPasswordReset(email, language) {
       auth.languageCode = language;
       return mapErrors(sendPasswordResetEmail(auth, email));
+    },
+
+    getAccount() {
+      const user = auth.currentUser;
+      return (
+        user && { phone: user.phoneNumber, email: user.email, isEmailVerified: user.emailVerified }
+      );
+    },
+
+    reloadAccount: async () => mapErrors(reload(getCurrentUser())),
+
+    async sendVerificationEmail(language) {
+      auth.languageCode = language;
+      await mapErrors(sendEmailVerification(getCurrentUser()));
     },
 
     async ensureRoleClaim(role) {

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { fetchEmailLinks } from '../../../dev/emailLinks';
+import { readStackAddress } from '../../../dev/stack/environment';
 import { TEST_PASSWORD } from '../../../dev/testLogins';
-import { expect } from '../../support/e2e';
+import { expect, waitUntil } from '../../support/e2e';
 
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -14,12 +16,22 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+/** Waits for the email to `email`, and opens its link. */
+export async function openEmailLink(email: string) {
+  const { oobLink } = await waitUntil(async () =>
+    (await fetchEmailLinks(readStackAddress())).find(link => link.email === email.toLowerCase()),
+  );
+  expect((await fetch(oobLink)).status).toBe(200);
+}
+
 export async function signUpWithEmail(page: Page, email: string) {
   await pressButton(page, 'Use email instead');
   await pressButton(page, 'Create an account');
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', TEST_PASSWORD);
   await pressButton(page, 'Create account');
+  await openEmailLink(email);
+  await pressButton(page, "I've opened the link");
   await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
 }
 
