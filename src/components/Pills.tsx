@@ -64,7 +64,7 @@ export function PillGroup<Value extends string | number>({
 }: PillGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const pills = (
-    <View style={[styles.pills, layout === 'wrap' && styles.wrapped]}>
+    <>
       {options.map(option => (
         <Pill
           key={option.value}
@@ -74,12 +74,19 @@ export function PillGroup<Value extends string | number>({
         />
       ))}
       {children}
-    </View>
+    </>
   );
 
-  if (layout === 'wrap') {
-    return pills;
-  }
+  return layout === 'wrap' ? (
+    <View style={[styles.pills, styles.wrapped]}>{pills}</View>
+  ) : (
+    <PillRow>{pills}</PillRow>
+  );
+}
+
+/** One scrolling line of Pills, which extends through the screen's gutter. */
+export function PillRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -88,7 +95,7 @@ export function PillGroup<Value extends string | number>({
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      {pills}
+      <View style={styles.pills}>{children}</View>
     </ScrollView>
   );
 }

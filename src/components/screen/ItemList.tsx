@@ -23,6 +23,8 @@ interface ItemListProps<Item> {
   isCompact?: boolean;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
+  /** Follows the rows or the empty state, unless `hasMore` is set. */
+  footer?: ReactNode;
   hasMore?: boolean;
   loadMore?: () => void;
 }
@@ -36,6 +38,7 @@ export function ItemList<Item extends { id: string }>({
   skeleton,
   isCompact,
   header,
+  footer,
   hasMore,
   loadMore,
 }: ItemListProps<Item>): ReactNode {
@@ -60,7 +63,7 @@ export function ItemList<Item extends { id: string }>({
           </StateView>
         )
       }
-      ListFooterComponent={hasMore ? <RowSkeleton /> : null}
+      ListFooterComponent={hasMore ? <RowSkeleton /> : <>{footer}</>}
       onEndReached={loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
