@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useAppScope';
@@ -14,9 +15,27 @@ import { IconLabel } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconCircle } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
+
+function useConfirmedDiscard(itemId: string): () => Promise<void> {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+
+  return async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('material.unsent.discardTitle'),
+      message: t('material.unsent.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      outbox.discard(itemId);
+    }
+  };
+}
 
 function FailureActions({
   itemId,
@@ -27,18 +46,7 @@ function FailureActions({
 }): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('material.unsent.discardTitle'),
-      message: t('material.unsent.discardMessage'),
-      confirmLabel: t('common.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      outbox.discard(itemId);
-    }
-  }
+  const confirmDiscard = useConfirmedDiscard(itemId);
 
   return (
     <Column gap="sm">
@@ -102,6 +110,11 @@ interface UnsentCardProps {
 }
 
 export function UnsentCard({ item, title, subtitle }: UnsentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmedDiscard(item.id);
+  // The write starts after the last upload, and cannot be taken back.
+  const canCancel = item.failure === null && item.attachments.some(({ url }) => url === null);
+
   return (
     <Card>
       <Row gap="md">
@@ -117,6 +130,14 @@ export function UnsentCard({ item, title, subtitle }: UnsentCardProps): ReactNod
             {subtitle}
           </Text>
         </Column>
+        {canCancel && (
+          <IconButton
+            icon={X}
+            shape="plain"
+            accessibilityLabel={t('material.unsent.cancel', { title })}
+            onPress={confirmDiscard}
+          />
+        )}
       </Row>
       <UnsentStatus item={item} />
     </Card>

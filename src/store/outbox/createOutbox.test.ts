@@ -93,6 +93,56 @@ describe('sending', () => {
   });
 });
 
+describe('during an upload', () => {
+  function startWithActiveUpload() {
+    const context = startOutbox();
+    let finishUpload = () => {};
+    context.upload.mockReturnValueOnce(
+      new Promise(resolve => (finishUpload = () => resolve('memory://1'))),
+    );
+    const options = { id: 'a', queueId: 'thread', payload: 'first', attachments: PAGES };
+    context.outbox.enqueue(context.sender, options);
+    return { ...context, finishUpload };
+  }
+
+  it('does not write a discarded item', async () => {
+    const { outbox, sender, finishUpload } = startWithActiveUpload();
+    outbox.discard('a');
+    finishUpload();
+    await flushPromises();
+
+    expect(sender.send).not.toHaveBeenCalled();
+  });
+
+  it("sends the queue's next item without waiting for a discarded one", async () => {
+    const { outbox, sender, getSentPayloads } = startWithActiveUpload();
+    outbox.discard('a');
+    outbox.enqueue(sender, { queueId: 'thread', payload: 'second' });
+    await flushPromises();
+
+    expect(getSentPayloads()).toEqual(['second']);
+  });
+
+  it('does not write the item after the outbox is stopped', async () => {
+    const { stop, sender, finishUpload } = startWithActiveUpload();
+    stop();
+    finishUpload();
+    await flushPromises();
+
+    expect(sender.send).not.toHaveBeenCalled();
+  });
+
+  it('retries an upload that timed out in the background when the app returns', async () => {
+    const { scope, getSentPayloads } = startWithActiveUpload();
+    scope.connectionStore.setState({ isForeground: false });
+    await jest.advanceTimersByTimeAsync(UPLOAD_IDLE_TIMEOUT_MS);
+    scope.connectionStore.setState({ isForeground: true });
+    await flushPromises();
+
+    expect(getSentPayloads()).toEqual(['first']);
+  });
+});
+
 describe('offline', () => {
   it('counts pending items as unsent', () => {
     const { outbox, sender, scope } = startOutbox({ isOnline: false });

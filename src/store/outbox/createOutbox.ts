@@ -21,6 +21,7 @@ export interface Outbox {
     options: { payload: Payload; id?: string; queueId?: string; attachments?: Attachment[] },
   ): string;
   retry(itemId: string): void;
+  /** Also cancels an item that is uploading. A write that has started still completes. */
   discard(itemId: string): void;
   /** Sends items until the returned function is called. */
   start(): Unsubscribe;
@@ -40,13 +41,17 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     initialState: { items: [] },
   });
   const progressStore = createStore<Record<string, number>>(() => ({}));
-  const activeQueueIds = new Set<string>();
+  const activeItemIds = new Set<string>();
   let isStarted = false;
 
   function updateItem(itemId: string, getChanges: (item: OutboxItem) => Partial<OutboxItem>): void {
     itemStore.setState(({ items }) => ({
       items: items.map(item => (item.id === itemId ? { ...item, ...getChanges(item) } : item)),
     }));
+  }
+
+  function isQueued(itemId: string): boolean {
+    return itemStore.getState().items.some(item => item.id === itemId);
   }
 
   function retry(itemId: string): void {
@@ -61,9 +66,11 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
   }
 
   async function sendItem(item: OutboxItem, sender: OutboxSender<unknown>): Promise<void> {
-    activeQueueIds.add(item.queueId);
+    activeItemIds.add(item.id);
     try {
-      await deliverItem(scope, sender, item, {
+      const isSent = await deliverItem(scope, sender, item, {
+        // After sign-out, the write would carry the next user's credentials.
+        isCancelled: () => !isStarted || !isQueued(item.id),
         onProgress: fraction => progressStore.setState({ [item.id]: fraction }),
         onUploaded: (uploadedIndex, url) =>
           updateItem(item.id, ({ attachments }) => ({
@@ -72,14 +79,16 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
             ),
           })),
       });
-      removeItem(item.id);
+      if (isSent) {
+        removeItem(item.id);
+      }
     } catch (error) {
       if (connectionStore.getState().isOnline) {
         updateItem(item.id, () => ({ failure: toFailure(error) }));
       }
     }
     progressStore.setState(({ [item.id]: _fraction, ...others }) => others, true);
-    activeQueueIds.delete(item.queueId);
+    activeItemIds.delete(item.id);
     sendQueueHeads();
   }
 
@@ -87,10 +96,11 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     if (!isStarted || !connectionStore.getState().isOnline) {
       return;
     }
-    const blockedQueueIds = new Set(activeQueueIds);
+    const blockedQueueIds = new Set<string>();
     for (const item of itemStore.getState().items) {
       const sender = senders.find(({ kind }) => kind === item.kind);
-      if (sender && item.failure === null && !blockedQueueIds.has(item.queueId)) {
+      const isWaiting = item.failure === null && !activeItemIds.has(item.id);
+      if (sender && isWaiting && !blockedQueueIds.has(item.queueId)) {
         sendItem(item, sender);
       }
       blockedQueueIds.add(item.queueId);
@@ -102,7 +112,7 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     sendQueueHeads();
   }
 
-  function handleReconnect(): void {
+  function retryInterruptedItems(): void {
     itemStore
       .getState()
       .items.filter(({ failure }) => failure && CONNECTION_ERROR_CODES.includes(failure.code))
@@ -119,9 +129,8 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     enqueue({ kind }, { payload, id = nanoid(), queueId = id, attachments = [] }) {
       const createdAt = scope.serverClock.getTime();
       const item = { id, kind, queueId, payload, attachments, createdAt, failure: null };
-      const { items } = itemStore.getState();
-      if (!items.some(queuedItem => queuedItem.id === id)) {
-        itemStore.setState({ items: [...items, item] });
+      if (!isQueued(id)) {
+        itemStore.setState(({ items }) => ({ items: [...items, item] }));
       }
       return id;
     },
@@ -129,8 +138,11 @@ export function createOutbox(scope: UserScope, senders: OutboxSender<unknown>[])
     start() {
       const unsubscribeFromItems = itemStore.subscribe(handleItemsChange);
       const unsubscribeFromConnection = connectionStore.subscribe((state, previousState) => {
-        if (state.isOnline && !previousState.isOnline) {
-          handleReconnect();
+        const hasReconnected = state.isOnline && !previousState.isOnline;
+        // A phone suspends the uploads of an app in the background, so they time out.
+        const hasResumed = state.isForeground && !previousState.isForeground;
+        if (hasReconnected || hasResumed) {
+          retryInterruptedItems();
         }
       });
       isStarted = true;

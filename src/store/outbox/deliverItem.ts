@@ -11,6 +11,8 @@ interface DeliveryListener {
   /** `fraction` covers all of the item's attachments. */
   onProgress(fraction: number): void;
   onUploaded(attachmentIndex: number, url: string): void;
+  /** Checked after each upload, which cannot be aborted. */
+  isCancelled(): boolean;
 }
 
 /** The path is the same on every attempt, so a repeated upload replaces the earlier one. */
@@ -18,13 +20,13 @@ function getMediaPath(userId: string, item: OutboxItem, file: LocalFile): string
   return `users/${userId}/${item.kind}/${item.id}/${file.path.split('/').pop()}`;
 }
 
-/** Uploads the attachments that have no URL yet, then writes the item. */
+/** Uploads the attachments that have no URL yet, then writes the item. Returns false if cancelled. */
 export async function deliverItem(
   scope: UserScope,
   sender: OutboxSender<unknown>,
   item: OutboxItem,
   listener: DeliveryListener,
-): Promise<void> {
+): Promise<boolean> {
   function uploadFile(file: LocalFile, index: number): Promise<string> {
     return runWithIdleTimeout(UPLOAD_IDLE_TIMEOUT_MS, resetTimeout =>
       scope.services.mediaStore.upload(file, getMediaPath(scope.userId, item, file), fraction => {
@@ -38,6 +40,9 @@ export async function deliverItem(
   for (const [index, attachment] of item.attachments.entries()) {
     if (attachment.url === null) {
       const url = await uploadFile(attachment.file, index);
+      if (listener.isCancelled()) {
+        return false;
+      }
       listener.onUploaded(index, url);
       urls.push(url);
     } else {
@@ -47,4 +52,5 @@ export async function deliverItem(
   await runWithIdleTimeout(WRITE_TIMEOUT_MS, () =>
     sender.send({ id: item.id, payload: item.payload, urls }, scope),
   );
+  return true;
 }
