@@ -70,12 +70,12 @@ async function startApp({
       <UserScopeContext value={scope}>
         <NavigationFrame>
           <Stack.Navigator initialRouteName={routeName}>
-            {['Tabs', 'TestRunner', 'ChatThread'].map(name => (
+            {['Tabs', 'TestRunner', 'ChatThread', 'Doubt'].map(name => (
               <Stack.Screen
                 key={name}
                 name={name}
                 component={RouteName}
-                initialParams={{ threadId: 'thread' }}
+                initialParams={{ threadId: 'thread', doubtId: 'thread' }}
               />
             ))}
           </Stack.Navigator>
@@ -133,7 +133,7 @@ describe('a message', () => {
     expect(display).not.toHaveBeenCalled();
   });
 
-  it.each(['TestRunner', 'ChatThread'])('shows no banner over %s', async routeName => {
+  it.each(['TestRunner', 'ChatThread', 'Doubt'])('shows no banner over %s', async routeName => {
     const { listeners, display } = await startApp({ routeName });
     listeners.message(ITEM);
     expect(display).not.toHaveBeenCalled();

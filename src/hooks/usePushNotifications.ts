@@ -15,11 +15,12 @@ export function usePushStatus(): PushStatus {
   return useStore(useUserInstance(createPushRegistration).statusStore, state => state.status);
 }
 
-/** No banner interrupts a test, or repeats a message of the open thread. */
+/** No banner interrupts a test, or repeats a message of the open chat or doubt. */
 function shouldSuppressBanner(item: FeedItem, route: MainRoute | undefined): boolean {
   return (
     route?.name === 'TestRunner' ||
-    (route?.name === 'ChatThread' && route.params.threadId === item.refId)
+    (route?.name === 'ChatThread' && route.params.threadId === item.refId) ||
+    (route?.name === 'Doubt' && route.params.doubtId === item.refId)
   );
 }
 

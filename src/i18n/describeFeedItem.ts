@@ -29,6 +29,7 @@ function describeTime(t: TFunction, formatters: Formatters, item: FeedItem): str
     case 'test_published':
       return t('notifications.details.opens', { time });
     case 'assignment_created':
+    case 'assignment_rescheduled':
       return t('notifications.details.due', { time });
     case 'invoice_issued':
       return t('notifications.details.due', { time: formatters.formatDate(eventAt) });

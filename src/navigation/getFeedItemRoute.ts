@@ -24,6 +24,7 @@ export function getFeedItemRoute({ kind, refId, title, studentId }: FeedItem): M
     case 'material_updated':
       return { name: 'MaterialViewer', params: { materialId: refId } };
     case 'assignment_created':
+    case 'assignment_rescheduled':
     case 'assignment_graded':
       return { name: 'Assignment', params: { assignmentId: refId } };
     case 'doubt_asked':

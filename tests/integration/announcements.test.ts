@@ -129,6 +129,13 @@ describe('editing', () => {
     expect(await getAnnouncement()).toMatchObject({ batchIds: [batch.id] });
   });
 
+  it('refuses an author who has left the batch', async () => {
+    const { teacher, batch } = await createPostedAnnouncement();
+    await backend.firestore.doc(`users/${teacher.id}`).update({ batchIds: [] });
+
+    await expectErrorCode(save(teacher, batch, { title: 'Monday revision' }), 'permission_denied');
+  });
+
   it('refuses anyone but the author', async () => {
     const { batch } = await createPostedAnnouncement();
 

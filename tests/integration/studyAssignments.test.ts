@@ -60,6 +60,29 @@ describe('saveAssignment', () => {
     ]);
   });
 
+  it('notifies the batch of a changed dueAt once, also when the request is replayed', async () => {
+    const dueAt = assignment.dueAt + DAY_MS;
+    await saveAssignment({ dueAt });
+    backend.clock.advance(1);
+    await saveAssignment({ dueAt });
+    await deliverPendingEvents(backend);
+
+    expect(await listFeed(backend, classroom.student)).toMatchObject([
+      { kind: 'assignment_rescheduled', refId: assignment.id, eventAt: dueAt },
+    ]);
+  });
+
+  it('corrects the title and dueAt of the first notification', async () => {
+    const dueAt = assignment.dueAt + DAY_MS;
+    await saveAssignment({ assignmentId: 'new' });
+    await deliverPendingEvents(backend);
+    await saveAssignment({ assignmentId: 'new', title: 'Corrected', dueAt });
+
+    expect(await listFeed(backend, classroom.student, 'assignment_created')).toMatchObject([
+      { title: 'Corrected', eventAt: dueAt },
+    ]);
+  });
+
   it('refuses a batch that the teacher does not teach', async () => {
     await expectErrorCode(saveAssignment({ batchId: 'other' }), 'permission_denied');
   });

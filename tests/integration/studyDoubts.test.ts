@@ -64,10 +64,10 @@ describe('status', () => {
 });
 
 describe('notifications', () => {
-  it("tells the batch's teachers of a new doubt", async () => {
+  it("tells the batch's teachers of a new doubt, and who asked it", async () => {
     await handleNewDoubt(backend, doubt.id);
     expect(await listDeliveredFeed(classroom.teacher)).toMatchObject([
-      { kind: 'doubt_asked', refId: doubt.id, body: doubt.text },
+      { kind: 'doubt_asked', refId: doubt.id, body: `${doubt.studentName}: ${doubt.text}` },
     ]);
   });
 

@@ -65,6 +65,13 @@ describe('saveMaterial', () => {
     ]);
   });
 
+  it('corrects the title in notifications after a rename', async () => {
+    await saveMaterial();
+    await saveMaterial({ title: 'Digitalis', content: null });
+    await deliverPendingEvents(backend);
+    expect(await listFeed(backend, classroom.student)).toMatchObject([{ title: 'Digitalis' }]);
+  });
+
   it('keeps updatedAt and the file when only the title changes', async () => {
     await saveMaterial();
     const original = await getMaterial();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { UserProfile } from '../accounts/types';
 import { createRequiredTextSchema, documentIdSchema, MAX_TITLE_LENGTH } from '../validation';
 
 export const ANNOUNCEMENT_CATEGORIES = [
@@ -39,3 +40,13 @@ export const announcementSchema = z.object({
   title: createRequiredTextSchema(MAX_TITLE_LENGTH),
   body: createRequiredTextSchema(MAX_ANNOUNCEMENT_LENGTH),
 });
+
+/** A teacher's right to edit ends with their membership of any of the batches. */
+export function canEditAnnouncement(
+  user: UserProfile,
+  { authorId, batchIds }: Announcement,
+): boolean {
+  const teachesBatches =
+    user.role === 'teacher' && batchIds.every(batchId => user.batchIds.includes(batchId));
+  return authorId === user.id && (user.role === 'admin' || teachesBatches);
+}

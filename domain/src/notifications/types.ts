@@ -24,6 +24,7 @@ export const NOTIFICATION_CATEGORY_BY_KIND = {
   material_added: 'study',
   material_updated: 'study',
   assignment_created: 'study',
+  assignment_rescheduled: 'study',
   assignment_graded: 'study',
   doubt_asked: 'study',
   doubt_answered: 'study',

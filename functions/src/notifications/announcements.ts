@@ -1,5 +1,6 @@
 import {
   AppError,
+  canEditAnnouncement,
   createExcerpt,
   type Announcement,
   type CallableRequest,
@@ -13,11 +14,11 @@ import type { CallableHandler, CallerContext } from '../common/types';
 import { enqueueNotification } from './enqueueNotification';
 import { reviseNotifications, withdrawNotifications } from './feedItems';
 
-function assertAuthor(caller: UserProfile, announcement: Announcement): void {
-  if (announcement.authorId !== caller.id) {
+function assertCanEdit(caller: UserProfile, announcement: Announcement): void {
+  if (!canEditAnnouncement(caller, announcement)) {
     throw new AppError(
       'permission_denied',
-      `user ${caller.id} is not the author of announcement ${announcement.id}`,
+      `user ${caller.id} is not the author of announcement ${announcement.id}, or has left its batches`,
     );
   }
 }
@@ -73,7 +74,7 @@ export const saveAnnouncement: CallableHandler<'saveAnnouncement'> = async (cont
       await createAnnouncement(context, transaction, request);
       return false;
     }
-    assertAuthor(caller, stored);
+    assertCanEdit(caller, stored);
     if (stored.category !== category || stored.title !== title || stored.body !== body) {
       transaction.update(reference, { category, title, body, editedAt: getCurrentTime() });
     }
@@ -81,9 +82,7 @@ export const saveAnnouncement: CallableHandler<'saveAnnouncement'> = async (cont
   });
 
   if (isExisting) {
-    await reviseNotifications(context, {
-      kind: 'announcement_posted',
-      refId: announcementId,
+    await reviseNotifications(context, announcementId, ['announcement_posted'], {
       title,
       body: createExcerpt(body),
     });
@@ -101,7 +100,7 @@ export const deleteAnnouncement: CallableHandler<'deleteAnnouncement'> = async (
     return;
   }
   if (context.caller.role !== 'admin') {
-    assertAuthor(context.caller, announcement);
+    assertCanEdit(context.caller, announcement);
   }
   // The announcement goes last, so that a retry after a failure completes the work.
   await withdrawNotifications(context, announcementId, ['announcement_posted']);

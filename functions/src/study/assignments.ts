@@ -1,4 +1,4 @@
-import { AppError, isPastDue, type Assignment } from '@lamplight/domain';
+import { AppError, isPastDue, type Assignment, type NotificationKind } from '@lamplight/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { assertBatchMember } from '../common/authorization';
 import { findDocument, getDocument, type Stored } from '../common/documents';
@@ -6,8 +6,10 @@ import type { CallableHandler } from '../common/types';
 import { writeInBatches } from '../common/writeInBatches';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
-import { withdrawNotifications } from '../notifications/feedItems';
+import { reviseNotifications, withdrawNotifications } from '../notifications/feedItems';
 import { assertAuthor, assertUnchanged } from './authorization';
+
+const DUE_DATE_KINDS: NotificationKind[] = ['assignment_created', 'assignment_rescheduled'];
 
 function querySubmissions({ firestore }: Dependencies, assignmentId: string): Query {
   return firestore.collection('submissions').where('assignmentId', '==', assignmentId);
@@ -38,8 +40,17 @@ export const saveAssignment: CallableHandler<'saveAssignment'> = async (context,
   const { assignmentId, ...fields } = request;
   const reference = firestore.doc(`assignments/${assignmentId}`);
   assertBatchMember(caller, fields.batchId);
+  const summary = { title: fields.title, eventAt: fields.dueAt };
 
-  await firestore.runTransaction(async transaction => {
+  function notifyStudents(transaction: Transaction, kind: NotificationKind, id: string): void {
+    enqueueNotification(context, transaction, {
+      id,
+      audience: { type: 'batch_students', batchIds: [fields.batchId] },
+      content: { kind, refId: assignmentId, ...summary },
+    });
+  }
+
+  const isExisting = await firestore.runTransaction(async transaction => {
     const stored = await findDocument<Assignment>(reference, transaction);
     if (fields.dueAt !== stored?.dueAt && isPastDue(fields, getCurrentTime())) {
       throw new AppError('due_date_past', `dueAt must be in the future, received ${fields.dueAt}`);
@@ -50,17 +61,8 @@ export const saveAssignment: CallableHandler<'saveAssignment'> = async (context,
         authorId: caller.id,
         createdAt: getCurrentTime(),
       } satisfies Stored<Assignment>);
-      enqueueNotification(context, transaction, {
-        id: `assignment_created_${assignmentId}`,
-        audience: { type: 'batch_students', batchIds: [fields.batchId] },
-        content: {
-          kind: 'assignment_created',
-          refId: assignmentId,
-          title: fields.title,
-          eventAt: fields.dueAt,
-        },
-      });
-      return;
+      notifyStudents(transaction, 'assignment_created', `assignment_created_${assignmentId}`);
+      return false;
     }
 
     assertAuthor(caller, stored);
@@ -70,8 +72,17 @@ export const saveAssignment: CallableHandler<'saveAssignment'> = async (context,
       throw new AppError('max_marks_locked', `assignment ${assignmentId} has graded submissions`);
     }
     transaction.update(reference, fields);
+    if (fields.dueAt !== stored.dueAt) {
+      const eventId = `assignment_rescheduled_${assignmentId}_${getCurrentTime()}`;
+      notifyStudents(transaction, 'assignment_rescheduled', eventId);
+    }
+    return true;
   });
-  await clearLateFlags(context, assignmentId, fields.dueAt);
+
+  if (isExisting) {
+    await clearLateFlags(context, assignmentId, fields.dueAt);
+    await reviseNotifications(context, assignmentId, DUE_DATE_KINDS, summary);
+  }
 };
 
 export const deleteAssignment: CallableHandler<'deleteAssignment'> = async (context, request) => {
@@ -90,5 +101,5 @@ export const deleteAssignment: CallableHandler<'deleteAssignment'> = async (cont
     }
     transaction.delete(reference);
   });
-  await withdrawNotifications(context, request.assignmentId, ['assignment_created']);
+  await withdrawNotifications(context, request.assignmentId, DUE_DATE_KINDS);
 };

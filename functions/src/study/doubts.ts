@@ -19,7 +19,7 @@ async function notifyOfPost(
   dependencies: Dependencies,
   transaction: Transaction,
   doubt: StoredDoubt,
-  post: { eventId: string; authorId: string; text: string },
+  post: { eventId: string; authorId: string; authorName: string; text: string },
 ): Promise<void> {
   const isByTeacher = isTeacherReply({ ...post, studentId: doubt.studentId });
   const batch = await findDocument<Batch>(dependencies.firestore.doc(`batches/${doubt.batchId}`));
@@ -33,7 +33,7 @@ async function notifyOfPost(
       kind: isByTeacher ? 'doubt_answered' : 'doubt_asked',
       refId: doubt.id,
       title: doubt.subject,
-      body: createExcerpt(post.text),
+      body: createExcerpt([post.authorName, post.text].filter(Boolean).join(': ')),
       studentId: doubt.studentId,
       authorId: post.authorId,
     },
@@ -50,6 +50,7 @@ export async function handleNewDoubt(dependencies: Dependencies, doubtId: string
         eventId: `doubt_asked_${doubtId}`,
         text: doubt.text,
         authorId: doubt.studentId,
+        authorName: doubt.studentName,
       });
     }
   });
@@ -78,6 +79,7 @@ export async function handleNewReply(dependencies: Dependencies, replyId: string
       eventId: `doubt_reply_${replyId}`,
       text: reply.text,
       authorId: reply.authorId,
+      authorName: reply.authorName,
     });
   });
 }

@@ -4,14 +4,17 @@ import {
   type MaterialContent,
   type MaterialNote,
   type MaterialType,
+  type NotificationKind,
 } from '@lamplight/domain';
 import { warn } from 'firebase-functions/logger';
 import { findDocument, getDocument, type Stored } from '../common/documents';
 import type { CallableHandler } from '../common/types';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
-import { withdrawNotifications } from '../notifications/feedItems';
+import { reviseNotifications, withdrawNotifications } from '../notifications/feedItems';
 import { assertAuthor, assertCourseMember, assertUnchanged } from './authorization';
+
+const MATERIAL_KINDS: NotificationKind[] = ['material_added', 'material_updated'];
 
 function getContentFields(
   type: MaterialType,
@@ -41,7 +44,7 @@ export const saveMaterial: CallableHandler<'saveMaterial'> = async (context, req
   const reference = firestore.doc(`materials/${materialId}`);
   assertCourseMember(caller, details.courseId);
 
-  const replacedMaterial = await firestore.runTransaction(async transaction => {
+  const previous = await firestore.runTransaction(async transaction => {
     const stored = await findDocument<Material>(reference, transaction);
     if (stored === null ? content === null : stored.isDeleted) {
       throw new AppError('not_found', `material ${materialId} does not exist`);
@@ -54,7 +57,7 @@ export const saveMaterial: CallableHandler<'saveMaterial'> = async (context, req
     const modifiedAt = getCurrentTime();
     if (content === null || content.id === stored?.contentId) {
       transaction.update(reference, { ...details, modifiedAt });
-      return null;
+      return stored;
     }
 
     transaction.set(reference, {
@@ -81,8 +84,11 @@ export const saveMaterial: CallableHandler<'saveMaterial'> = async (context, req
     return stored;
   });
 
-  if (replacedMaterial !== null) {
-    await removeFile(context, replacedMaterial);
+  if (previous && content && content.id !== previous.contentId) {
+    await removeFile(context, previous);
+  }
+  if (previous && details.title !== previous.title) {
+    await reviseNotifications(context, materialId, MATERIAL_KINDS, { title: details.title });
   }
 };
 
@@ -99,5 +105,5 @@ export const deleteMaterial: CallableHandler<'deleteMaterial'> = async (context,
     return material;
   });
   await removeFile(context, deletedMaterial);
-  await withdrawNotifications(context, deletedMaterial.id, ['material_added', 'material_updated']);
+  await withdrawNotifications(context, deletedMaterial.id, MATERIAL_KINDS);
 };

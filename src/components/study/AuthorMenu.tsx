@@ -40,7 +40,9 @@ export function AuthorMenu({
     if (isConfirmed) {
       await deleteItem();
       showToast(t('material.author.deleted'));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   });
 

@@ -1,4 +1,3 @@
-import type { Announcement } from '@lamplight/domain';
 import {
   EditAnnouncementScreen,
   NewAnnouncementScreen,
@@ -16,7 +15,7 @@ export type MessagingRoutes = {
   Announcements: undefined;
   Announcement: { announcementId: string };
   NewAnnouncement: undefined;
-  EditAnnouncement: { announcement: Announcement };
+  EditAnnouncement: { announcementId: string };
   /** `partnerName` is the title until the thread has loaded, or has its first message. */
   ChatThread: { threadId: string; partnerName: string };
 };

@@ -3,11 +3,13 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader, ScrollContent, StateView } from '../../components';
+import { LoadedScreen } from '../../components/screen/LoadedScreen';
 import { useServices } from '../../hooks/useAppScope';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { AnnouncementForm } from './AnnouncementForm';
+import { useAnnouncement } from './useAnnouncements';
 
 export function NewAnnouncementScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,5 +43,12 @@ export function NewAnnouncementScreen(): ReactNode {
 }
 
 export function EditAnnouncementScreen({ route }: ScreenProps<'EditAnnouncement'>): ReactNode {
-  return <AnnouncementForm announcement={route.params.announcement} />;
+  const { t } = useTranslation();
+  // Live, because saving an announcement that an admin has deleted would post it again.
+  const state = useAnnouncement(route.params.announcementId);
+  return (
+    <LoadedScreen title={t('announcements.edit')} state={state}>
+      {announcement => <AnnouncementForm announcement={announcement} />}
+    </LoadedScreen>
+  );
 }

@@ -1,4 +1,4 @@
-import { isStaffRole, type Announcement } from '@lamplight/domain';
+import { canEditAnnouncement, type Announcement } from '@lamplight/domain';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,27 +20,28 @@ import { useServices } from '../../hooks/useAppScope';
 import { useReadFeedItems } from '../../hooks/useFeedItems';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { CategoryBadge } from './AnnouncementCard';
+import { useAnnouncement } from './useAnnouncements';
 
 function AnnouncementMenu({ announcement }: { announcement: Announcement }): ReactNode {
   const { t } = useTranslation();
   const { callFunction } = useServices();
   const { navigate } = useMainNavigation();
-  const { id: userId, role } = useProfile();
-  const isAuthor = announcement.authorId === userId && isStaffRole(role);
+  const profile = useProfile();
+  const announcementId = announcement.id;
+  const canEdit = canEditAnnouncement(profile, announcement);
 
-  if (!isAuthor && role !== 'admin') {
+  if (!canEdit && profile.role !== 'admin') {
     return null;
   }
   return (
     <AuthorMenu
       title={announcement.title}
       deleteMessage={t('announcements.deleteMessage')}
-      onEdit={isAuthor ? () => navigate('EditAnnouncement', { announcement }) : undefined}
-      deleteItem={() => callFunction('deleteAnnouncement', { announcementId: announcement.id })}
+      onEdit={canEdit ? () => navigate('EditAnnouncement', { announcementId }) : undefined}
+      deleteItem={() => callFunction('deleteAnnouncement', { announcementId })}
     />
   );
 }
@@ -93,10 +94,7 @@ function AnnouncementDetails({ announcement }: { announcement: Announcement }): 
 export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): ReactNode {
   const { announcementId } = route.params;
   const { t } = useTranslation();
-  const { announcements } = useServices();
-  const state = useSubscription([announcementId], () =>
-    announcements.subscribeToAnnouncement(announcementId),
-  );
+  const state = useAnnouncement(announcementId);
   useReadFeedItems(announcementId);
 
   return (

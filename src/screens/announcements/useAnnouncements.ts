@@ -1,6 +1,11 @@
 import type { Announcement, AnnouncementCategory, UserProfile } from '@lamplight/domain';
+import type { LoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
-import { usePagedSubscription, type PagedState } from '../../hooks/useSubscription';
+import {
+  usePagedSubscription,
+  useSubscription,
+  type PagedState,
+} from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
 
 function getReadableBatchIds({ role, batchIds, wardBatchIds }: UserProfile): string[] | null {
@@ -21,5 +26,12 @@ export function useAnnouncements(
     [filter],
     maxCount => announcements.subscribeToAnnouncements(filter, maxCount),
     pageSize,
+  );
+}
+
+export function useAnnouncement(announcementId: string): LoadState<Announcement | null> {
+  const { announcements } = useServices();
+  return useSubscription([announcementId], () =>
+    announcements.subscribeToAnnouncement(announcementId),
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Circle, Column, IconCircle, Row, Text } from '../../components';
 import { useOpenFeedItem } from '../../hooks/useFeedItems';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { describeFeedItem } from '../../i18n/describeFeedItem';
 import { getFeedItemRoute } from '../../navigation/getFeedItemRoute';
 import { getKindStyle } from './notificationStyles';
@@ -11,6 +12,7 @@ import { getKindStyle } from './notificationStyles';
 export function FeedItemCard({ item }: { item: FeedItem }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const navigation = useMainNavigation();
   const openItem = useOpenFeedItem();
   const { headline, title, detail } = describeFeedItem(t, formatters, item);
   const time = formatters.formatTime(item.createdAt);
@@ -18,11 +20,18 @@ export function FeedItemCard({ item }: { item: FeedItem }): ReactNode {
   // An item that opens no screen must show its whole text here.
   const maxLineCount = getFeedItemRoute(item) === null ? undefined : 2;
 
+  function handlePress(): void {
+    // The second press of a double tap would push the screen again.
+    if (navigation.isFocused()) {
+      openItem(item);
+    }
+  }
+
   return (
     <Card
       variant={item.read ? 'plain' : 'outlined'}
       accessibilityLabel={[...labelParts, time].filter(Boolean).join(', ')}
-      onPress={() => openItem(item)}
+      onPress={handlePress}
     >
       <Row gap="md" align="flex-start">
         <IconCircle {...getKindStyle(item.kind)} />

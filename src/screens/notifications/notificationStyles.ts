@@ -44,6 +44,7 @@ const KIND_STYLES: Partial<Record<NotificationKind, NotificationStyle>> = {
   recording_ready: { icon: CirclePlay, tone: 'flagged' },
   ranks_published: { icon: Trophy, tone: 'accent' },
   assignment_created: { icon: NotebookPen, tone: 'flagged' },
+  assignment_rescheduled: { icon: CalendarClock, tone: 'flagged' },
   assignment_graded: { icon: NotebookPen, tone: 'success' },
   doubt_asked: { icon: MessageCircleQuestionMark, tone: 'info' },
   doubt_answered: { icon: MessageCircleQuestionMark, tone: 'success' },
