@@ -2,6 +2,7 @@ import { AppError } from '@lamplight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
 import { PhotoField } from './PhotoField';
+import { useAttachmentDraft } from './useAttachmentDraft';
 import { usePhotoDraft, type PhotoDraft } from './usePhotoDraft';
 
 const buildPhoto = (path: string) => ({ path, name: path, mimeType: 'image/jpeg', sizeBytes: 1 });
@@ -17,7 +18,7 @@ async function renderField(pickImages = jest.fn().mockResolvedValue(['a', 'b'].m
   let draft: PhotoDraft;
 
   function Form() {
-    draft = usePhotoDraft(3);
+    draft = usePhotoDraft(useAttachmentDraft(), 3);
     return <PhotoField draft={draft} label="Pages" prompt="Add pages" />;
   }
   await renderWithServices(<Form />, {

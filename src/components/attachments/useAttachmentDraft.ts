@@ -5,8 +5,7 @@ import type { Attachment } from '../../store/outbox';
 
 export interface AttachmentDraft {
   attachments: Attachment[];
-  /** The FileStore directory for picked files. */
-  outputDirectory: string;
+
   addFiles(files: LocalFile[]): void;
   removeAt(index: number): void;
   move(fromIndex: number, toIndex: number): void;
@@ -16,11 +15,39 @@ export interface AttachmentDraft {
   release(): Attachment[];
 }
 
+/** The editing methods of a draft whose list `updateAttachments` stores. */
+export function createDraftEditor(
+  updateAttachments: (getAttachments: (current: Attachment[]) => Attachment[]) => void,
+): Omit<AttachmentDraft, 'attachments' | 'release'> {
+  return {
+    addFiles: files =>
+      updateAttachments(current => [...current, ...files.map(file => ({ file, url: null }))]),
+
+    removeAt: removedIndex =>
+      updateAttachments(current => current.filter((_, index) => index !== removedIndex)),
+
+    move: (fromIndex, toIndex) =>
+      updateAttachments(current => {
+        const reordered = [...current];
+        reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+        return reordered;
+      }),
+
+    reset: (urls = []) => updateAttachments(() => urls.map(url => ({ file: null, url }))),
+  };
+}
+
+/** The FileStore directory for picked files. */
+export function useAttachmentDirectory(): string {
+  return `${useUserScope().fileDirectory}/attachments`;
+}
+
 /** A form's attachments. Picked files that were not released are removed on unmount. */
 export function useAttachmentDraft(): AttachmentDraft {
-  const { services, fileDirectory } = useUserScope();
+  const { services } = useUserScope();
   const [ownedPaths] = useState(() => new Set<string>());
   const [attachments, setAttachments] = useState<Attachment[]>([]);
+  const editor = createDraftEditor(setAttachments);
 
   useEffect(
     () => () => {
@@ -30,25 +57,13 @@ export function useAttachmentDraft(): AttachmentDraft {
   );
 
   return {
+    ...editor,
     attachments,
-    outputDirectory: `${fileDirectory}/attachments`,
 
     addFiles(files) {
       files.forEach(file => ownedPaths.add(file.path));
-      setAttachments(current => [...current, ...files.map(file => ({ file, url: null }))]);
+      editor.addFiles(files);
     },
-
-    removeAt: removedIndex =>
-      setAttachments(current => current.filter((_, index) => index !== removedIndex)),
-
-    move: (fromIndex, toIndex) =>
-      setAttachments(current => {
-        const reordered = [...current];
-        reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
-        return reordered;
-      }),
-
-    reset: (urls = []) => setAttachments(urls.map(url => ({ file: null, url }))),
 
     release() {
       attachments.forEach(({ file }) => file && ownedPaths.delete(file.path));

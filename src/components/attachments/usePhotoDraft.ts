@@ -1,7 +1,7 @@
 import { useAction, type Action } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useAppScope';
 import type { ImageSource } from '../../services/types';
-import { useAttachmentDraft, type AttachmentDraft } from './useAttachmentDraft';
+import { useAttachmentDirectory, type AttachmentDraft } from './useAttachmentDraft';
 
 export interface PhotoDraft extends AttachmentDraft {
   maxCount: number;
@@ -9,14 +9,14 @@ export interface PhotoDraft extends AttachmentDraft {
   pickAction: Action<ImageSource>;
 }
 
-export function usePhotoDraft(maxCount: number): PhotoDraft {
+/** Adds the camera and the gallery to `draft`. */
+export function usePhotoDraft(draft: AttachmentDraft, maxCount: number): PhotoDraft {
   const { imagePicker } = useServices();
-  const draft = useAttachmentDraft();
+  const outputDirectory = useAttachmentDirectory();
   const freeCount = maxCount - draft.attachments.length;
 
   const pickAction = useAction(
     async (source: ImageSource) => {
-      const { outputDirectory } = draft;
       draft.addFiles(
         await imagePicker.pickImages({ source, maxCount: freeCount, outputDirectory }),
       );

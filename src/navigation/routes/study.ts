@@ -1,7 +1,10 @@
 import type { DoubtQuestion } from '@lamplight/domain';
 import { AssignmentScreen } from '../../screens/assignments/AssignmentScreen';
 import { AssignmentsScreen } from '../../screens/assignments/AssignmentsScreen';
-import { AssignmentEditorScreen } from '../../screens/assignments/teacher/AssignmentEditorScreen';
+import {
+  EditAssignmentScreen,
+  NewAssignmentScreen,
+} from '../../screens/assignments/teacher/AssignmentEditorScreens';
 import { GradingScreen } from '../../screens/assignments/teacher/GradingScreen';
 import { NewDoubtScreen } from '../../screens/doubts/NewDoubtScreen';
 import { DoubtScreen } from '../../screens/doubts/thread/DoubtScreen';
@@ -25,7 +28,8 @@ export type StudyRoutes = {
   EditMaterial: { materialId: string };
   Assignments: undefined;
   Assignment: { assignmentId: string };
-  AssignmentEditor: { assignmentId: string } | undefined;
+  NewAssignment: { batchId: string };
+  EditAssignment: { assignmentId: string };
   Grading: { assignmentId: string; studentId: string };
   Doubt: { doubtId: string };
   /** `question` takes the place of a photo when the doubt comes from a test's review. */
@@ -40,7 +44,8 @@ export const studyScreens: ScreenMap<StudyRoutes> = {
   EditMaterial: EditMaterialScreen,
   Assignments: AssignmentsScreen,
   Assignment: AssignmentScreen,
-  AssignmentEditor: AssignmentEditorScreen,
+  NewAssignment: NewAssignmentScreen,
+  EditAssignment: EditAssignmentScreen,
   Grading: GradingScreen,
   Doubt: DoubtScreen,
   NewDoubt: NewDoubtScreen,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useReadFeedItems } from '../../hooks/useFeedItems';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { StudentAssignmentDetail } from './student/StudentAssignmentDetail';
@@ -8,5 +9,7 @@ export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactNod
   const { assignmentId } = route.params;
   const Detail =
     useProfile().role === 'teacher' ? TeacherAssignmentDetail : StudentAssignmentDetail;
+  useReadFeedItems(assignmentId);
+
   return <Detail key={assignmentId} assignmentId={assignmentId} />;
 }

@@ -1,8 +1,10 @@
 import { HOUR_MS } from '@lamplight/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
 import { buildAssignment, buildSubmission } from '../../../tests/support/studyFactory';
 import { createConstantSubscription } from '../../services/subscription';
+import { createUserOutbox } from '../../store/outbox';
+import { submissionSender } from '../../store/outbox/studySenders';
 import { DueAssignmentRows } from './DueAssignmentRows';
 
 const SUBMITTED = { ...buildAssignment(), submission: buildSubmission() };
@@ -23,6 +25,22 @@ it('says that an unsubmitted assignment is overdue', async () => {
     { ...buildAssignment({ dueAt: Date.now() - HOUR_MS }), submission: null },
   ]);
   expect(screen.getByRole('button', { name: /^Care plan, Was due/ })).toBeVisible();
+});
+
+it('says that queued pages have not been sent', async () => {
+  const assignment = buildAssignment();
+  const { scope } = await renderRows(() => [{ ...assignment, submission: null }]);
+  const payload = {
+    assignmentId: assignment.id,
+    batchId: assignment.batchId,
+    title: assignment.title,
+  };
+  act(() => {
+    scope
+      .getInstance(createUserOutbox)
+      .enqueue(submissionSender, { queueId: assignment.id, payload });
+  });
+  expect(screen.getByText(/Your pages haven't been sent yet/)).toBeVisible();
 });
 
 it('leaves out a submitted assignment', async () => {

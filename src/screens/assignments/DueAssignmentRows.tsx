@@ -6,9 +6,12 @@ import { ListRow, StateView } from '../../components';
 import { mapLoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
+import { submissionSender } from '../../store/outbox/studySenders';
+import { useHasNewPages } from './useDraftPages';
 import { useDueLabel } from './useDueLabel';
 
 const OVERDUE_WINDOW_MS = 3 * DAY_MS;
@@ -16,14 +19,17 @@ const MAX_READ_COUNT = 6;
 const MAX_ROW_COUNT = 2;
 
 function DueRow({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation();
   const { navigate } = useMainNavigation();
   const { dueLabel, isOverdue } = useDueLabel(assignment);
+  const isQueued = useOutboxItems(submissionSender, assignment.id).length > 0;
+  const hasUnsentPages = useHasNewPages(assignment.id) || isQueued;
   return (
     <ListRow
       icon={NotebookPen}
       tone="flagged"
       title={assignment.title}
-      subtitle={dueLabel}
+      subtitle={hasUnsentPages ? `${dueLabel}\n${t('assignments.pagesNotSent')}` : dueLabel}
       subtitleColor={isOverdue ? 'error' : undefined}
       onPress={() => navigate('Assignment', { assignmentId: assignment.id })}
     />

@@ -3,11 +3,15 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Column, Icon, Row, StoredImage, Text } from '../../components';
+import { Badge, Card, Column, Icon, Row, Skeleton, StoredImage, Text } from '../../components';
 import { getSubjectStyle } from '../../components/study/subjectStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { getDoubtSummary } from './doubtText';
+
+const THUMBNAIL_SIZE = 68;
+const SKELETON_COUNT = 4;
 
 interface DoubtCardProps {
   doubt: Doubt;
@@ -21,12 +25,14 @@ export function DoubtCard({ doubt, byline }: DoubtCardProps): ReactNode {
   const { navigate } = useMainNavigation();
   const { formatTimeAgo } = useFormatters();
   const subject = t(`doubts.subjects.${doubt.subject}`);
-  const summary = doubt.text || doubt.question?.text || t('doubts.photoQuestion');
-  const timeAgo = formatTimeAgo(doubt.status === 'open' ? doubt.createdAt : doubt.updatedAt);
+  const summary = getDoubtSummary(t, doubt);
+  const timeAgo = formatTimeAgo(doubt.updatedAt);
+  const isFollowUp = doubt.status === 'open' && doubt.updatedAt > doubt.createdAt;
+  const timeLabel = isFollowUp ? t('doubts.followUp', { timeAgo }) : timeAgo;
 
   return (
     <Card
-      accessibilityLabel={[summary, subject, byline, timeAgo].filter(Boolean).join(', ')}
+      accessibilityLabel={[summary, subject, byline, timeLabel].filter(Boolean).join(', ')}
       onPress={() => navigate('Doubt', { doubtId: doubt.id })}
       style={styles.card}
     >
@@ -54,7 +60,7 @@ export function DoubtCard({ doubt, byline }: DoubtCardProps): ReactNode {
         <Row justify="space-between" wrap style={styles.details}>
           <Badge label={subject} tone={getSubjectStyle(doubt.subject).tone} />
           <Text variant="caption" color="textSecondary">
-            {timeAgo}
+            {timeLabel}
           </Text>
         </Row>
       </Column>
@@ -62,9 +68,23 @@ export function DoubtCard({ doubt, byline }: DoubtCardProps): ReactNode {
   );
 }
 
+export function DoubtCardSkeleton(): ReactNode {
+  const styles = useStyles();
+  return Array.from({ length: SKELETON_COUNT }, (_, index) => (
+    <Card key={index} style={styles.card}>
+      <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+      <Column gap="sm" fill>
+        <Skeleton width="90%" />
+        <Skeleton width="55%" />
+        <Skeleton width={88} height={20} />
+      </Column>
+    </Card>
+  ));
+}
+
 const useStyles = createThemedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  thumbnail: { width: 68, height: 68 },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   questionThumbnail: {
     alignItems: 'center',
     justifyContent: 'center',

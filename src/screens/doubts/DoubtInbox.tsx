@@ -1,19 +1,15 @@
-import {
-  DOUBT_STATUSES,
-  DOUBT_SUBJECTS,
-  type DoubtStatus,
-  type DoubtSubject,
-} from '@lamplight/domain';
+import { DOUBT_STATUSES, type DoubtStatus, type DoubtSubject } from '@lamplight/domain';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemList, PillGroup, type EmptyStateProps } from '../../components';
+import { ItemList, PillRow, type EmptyStateProps } from '../../components';
 import { useServices } from '../../hooks/useAppScope';
 import { useOwnBatches } from '../../hooks/useOwnBatches';
 import { usePagedSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
-import { DoubtCard } from './DoubtCard';
+import { DoubtCard, DoubtCardSkeleton } from './DoubtCard';
+import { listSubjectOptions } from './doubtText';
 import { FailedReplies } from './FailedReplies';
 import { FilterPill } from './FilterPill';
 
@@ -49,10 +45,10 @@ export function DoubtInbox(): ReactNode {
     <ItemList
       {...page}
       empty={empty}
+      skeleton={<DoubtCardSkeleton />}
       header={
         <>
-          {/* Only the group's scrolling row is used: each pill opens its own sheet. */}
-          <PillGroup options={[]} value={null} onChange={() => undefined}>
+          <PillRow>
             <FilterPill
               title={t('doubts.inbox.status')}
               options={DOUBT_STATUSES.map(value => ({
@@ -66,7 +62,7 @@ export function DoubtInbox(): ReactNode {
               title={t('doubts.subject')}
               options={[
                 { value: null, label: t('doubts.inbox.allSubjects') },
-                ...DOUBT_SUBJECTS.map(value => ({ value, label: t(`doubts.subjects.${value}`) })),
+                ...listSubjectOptions(t),
               ]}
               value={subject}
               onChange={setSubject}
@@ -82,7 +78,7 @@ export function DoubtInbox(): ReactNode {
                 onChange={setBatchId}
               />
             )}
-          </PillGroup>
+          </PillRow>
           <FailedReplies />
         </>
       }

@@ -19,7 +19,8 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useOutboxItems } from '../../hooks/useOutbox';
 import { doubtSender } from '../../store/outbox/studySenders';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { DoubtCard } from './DoubtCard';
+import { DoubtCard, DoubtCardSkeleton } from './DoubtCard';
+import { getDoubtSummary } from './doubtText';
 import { FailedReplies } from './FailedReplies';
 import { useStudentDoubts } from './useStudentDoubts';
 
@@ -57,7 +58,7 @@ export function DoubtsScreen(): ReactNode {
   );
   const getCount = (name: DoubtStatus): number => getLoadedData(pages[name].state)?.length ?? 0;
   const emptyName = DOUBT_STATUSES.some(name => getCount(name) > 0) ? status : 'none';
-  const isEmpty = getLoadedData(state)?.length === 0;
+  const hasEmptyState = getLoadedData(state)?.length === 0 && unsentItems.length === 0;
 
   function askDoubt(): void {
     setStatus('open');
@@ -89,22 +90,18 @@ export function DoubtsScreen(): ReactNode {
         {...pages[status]}
         state={state}
         header={
-          (!isEmpty || unsentItems.length > 0) && (
-            <>
-              <AskCard onPress={askDoubt} />
-              <FailedReplies />
-              {unsentItems.map(item => (
-                <UnsentCard
-                  key={item.id}
-                  item={item}
-                  title={
-                    item.payload.text || item.payload.question?.text || t('doubts.photoQuestion')
-                  }
-                  subtitle={t(`doubts.subjects.${item.payload.subject}`)}
-                />
-              ))}
-            </>
-          )
+          <>
+            {!hasEmptyState && <AskCard onPress={askDoubt} />}
+            <FailedReplies />
+            {unsentItems.map(item => (
+              <UnsentCard
+                key={item.id}
+                item={item}
+                title={getDoubtSummary(t, item.payload)}
+                subtitle={t(`doubts.subjects.${item.payload.subject}`)}
+              />
+            ))}
+          </>
         }
         empty={
           unsentItems.length > 0
@@ -116,6 +113,7 @@ export function DoubtsScreen(): ReactNode {
                 action: { label: t('doubts.ask'), icon: Plus, onPress: askDoubt },
               }
         }
+        skeleton={<DoubtCardSkeleton />}
         renderItem={doubt => <DoubtCard doubt={doubt} />}
       />
     </Screen>

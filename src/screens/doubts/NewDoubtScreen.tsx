@@ -1,4 +1,3 @@
-import { DOUBT_SUBJECTS } from '@lamplight/domain';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -18,6 +17,7 @@ import { PhotoField } from '../../components/attachments/PhotoField';
 import { BatchField } from '../../components/study/BatchField';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
+import { listSubjectOptions } from './doubtText';
 import { TestQuestion } from './TestQuestion';
 import { useNewDoubtForm } from './useNewDoubtForm';
 
@@ -68,10 +68,7 @@ export function NewDoubtScreen({ route }: ScreenProps<'NewDoubt'>): ReactNode {
           render={({ field, fieldState }) => (
             <SelectField
               label={t('doubts.subject')}
-              options={DOUBT_SUBJECTS.map(value => ({
-                value,
-                label: t(`doubts.subjects.${value}`),
-              }))}
+              options={listSubjectOptions(t)}
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error && t('errors.subject_required')}

@@ -6,6 +6,7 @@ import {
   MAX_WAITING_COUNT,
   WaitingWorkRow,
 } from '../../components/study/WaitingWorkRow';
+import { mapLoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -19,17 +20,21 @@ export function OpenDoubtsRow(): ReactNode {
   const state = useSubscription(['openDoubts', batchIds], () =>
     doubts.subscribeToInbox({ batchIds, status: 'open', subject: null }, MAX_WAITING_COUNT),
   );
+  // A reopened doubt has waited since its follow-up.
+  const waitingState = mapLoadState(state, items =>
+    [...items].sort((a, b) => a.updatedAt - b.updatedAt),
+  );
 
   return (
     <WaitingWorkRow
-      state={state}
+      state={waitingState}
       section="doubts"
       icon={MessageCircleQuestionMark}
       tone="info"
       emptyTitle={t('doubts.inbox.emptyTitle')}
-      getText={(count, { createdAt }) => ({
+      getText={(count, { updatedAt }) => ({
         title: t('doubts.inbox.openCount', { count, countText: formatWaitingCount(count) }),
-        subtitle: t('material.waitingSince', { time: formatInlineDateTime(createdAt) }),
+        subtitle: t('material.waitingSince', { time: formatInlineDateTime(updatedAt) }),
       })}
     />
   );

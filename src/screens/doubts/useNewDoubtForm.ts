@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useAttachmentDraft } from '../../components/attachments/useAttachmentDraft';
 import { usePhotoDraft, type PhotoDraft } from '../../components/attachments/usePhotoDraft';
 import { useIsOnline } from '../../hooks/useAppScope';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -32,7 +33,7 @@ export function useNewDoubtForm(question?: ReviewedQuestion): NewDoubtForm {
   const isOnline = useIsOnline();
   const { batchIds } = useProfile();
   const [doubtId] = useState(() => nanoid());
-  const photoDraft = usePhotoDraft(1);
+  const photoDraft = usePhotoDraft(useAttachmentDraft(), 1);
   const form = useSchemaForm<DoubtFormValues, DoubtFormValues>(doubtFormSchema, {
     // A student can review a test of a batch that they have left.
     batchId: batchIds.find(id => id === question?.batchId) ?? batchIds[0],

@@ -18,13 +18,13 @@ import {
 } from '../../components';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useOutboxItems } from '../../hooks/useOutbox';
-import { useOwnBatches } from '../../hooks/useOwnBatches';
 import { useProfile } from '../../hooks/useUserScope';
 import { materialSender } from '../../store/outbox/studySenders';
 import { AddMaterialButton } from './AddMaterialButton';
 import { MaterialRow } from './MaterialRow';
 import { SubjectRow } from './SubjectRow';
 import { UnsentMaterials } from './UnsentMaterials';
+import { useCourseTitles } from './useCourseMaterials';
 import { LIBRARY_VIEWS, useLibraryRows, type LibraryView } from './useLibraryRows';
 
 const EMPTY_ICONS = { subjects: BookOpen, updated: Sparkles, saved: Download, search: SearchX };
@@ -38,7 +38,7 @@ function CourseLibrary({ courseId, onChangeCourse }: CourseLibraryProps): ReactN
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
   const { role } = useProfile();
-  const courseTitles = new Map(useOwnBatches().map(batch => [batch.courseId, batch.courseTitle]));
+  const courseTitles = useCourseTitles();
   const [view, setView] = useState<LibraryView>('subjects');
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText.trim());

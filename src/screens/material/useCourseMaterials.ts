@@ -2,6 +2,7 @@ import type { Material } from '@lamplight/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { LoadState } from '../../hooks/loadState';
+import { useOwnBatches } from '../../hooks/useOwnBatches';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUserInstance } from '../../hooks/useUserScope';
 import { createMaterialCatalog } from '../../store/material/catalog';
@@ -25,4 +26,9 @@ export function useCourseMaterials(courseId: string): LoadState<Material[]> {
   return materials === null && syncState.status !== 'content'
     ? syncState
     : { status: 'content', data: materials ?? [] };
+}
+
+/** The titles of the user's courses, by course ID. */
+export function useCourseTitles(): Map<string, string> {
+  return new Map(useOwnBatches().map(batch => [batch.courseId, batch.courseTitle]));
 }

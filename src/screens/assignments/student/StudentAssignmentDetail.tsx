@@ -13,16 +13,13 @@ import {
 } from '../../../components';
 import { PhotoField } from '../../../components/attachments/PhotoField';
 import { LoadedScreen } from '../../../components/screen/LoadedScreen';
-import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useOfflineCopy } from '../../../hooks/useOfflineCopy';
-import { useProfile } from '../../../hooks/useUserScope';
 import { Instructions } from '../Instructions';
-import { useAssignment, useSubmission } from '../useAssignment';
 import { useDueLabel } from '../useDueLabel';
 import { AssignmentSummary } from './AssignmentSummary';
 import { PageGrid } from './PageGrid';
 import { UnsentSubmission } from './UnsentSubmission';
+import { useStudentAssignment } from './useStudentAssignments';
 import { useSubmissionForm } from './useSubmissionForm';
 
 function AssignmentView({ assignment }: { assignment: StudentAssignment }): ReactNode {
@@ -55,6 +52,7 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
                 : t('assignments.submit')
             }
             isDisabled={!form.canSubmit}
+            isLoading={pageDraft.pickAction.isPending}
             onPress={form.submit}
           />
         </>
@@ -92,7 +90,10 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
             draft={pageDraft}
             label={t('assignments.yourPages')}
             prompt={t('assignments.pagesPrompt')}
-            hint={t('assignments.pageLimit', { pageCount, maxCount: MAX_SUBMISSION_PAGE_COUNT })}
+            hint={t(pageCount > 0 ? 'assignments.pagesKept' : 'assignments.pageLimit', {
+              pageCount,
+              maxCount: MAX_SUBMISSION_PAGE_COUNT,
+            })}
           />
         )}
         {unsentItem && <PageGrid pages={unsentItem.attachments} />}
@@ -118,18 +119,7 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
 
 export function StudentAssignmentDetail({ assignmentId }: { assignmentId: string }): ReactNode {
   const { t } = useTranslation();
-  const { id: studentId } = useProfile();
-  const states = combineLoadStates({
-    assignment: useOfflineCopy(`assignment/${assignmentId}`, useAssignment(assignmentId)),
-    submission: useOfflineCopy(
-      `submission/${assignmentId}`,
-      useSubmission(assignmentId, studentId),
-    ),
-  });
-  const state = mapLoadState(
-    states,
-    ({ assignment, submission }) => assignment && { ...assignment, submission },
-  );
+  const state = useStudentAssignment(assignmentId);
 
   return (
     <LoadedScreen title={t('assignments.assignment')} state={state}>

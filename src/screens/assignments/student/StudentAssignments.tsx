@@ -10,6 +10,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Card,
   CardSkeleton,
   ItemList,
@@ -20,20 +21,16 @@ import {
   Text,
 } from '../../../components';
 import { mapLoadState } from '../../../hooks/loadState';
-import { useServices } from '../../../hooks/useAppScope';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
-import { useOfflineCopy } from '../../../hooks/useOfflineCopy';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { usePagedSubscription } from '../../../hooks/useSubscription';
-import { useProfile } from '../../../hooks/useUserScope';
 import { submissionSender } from '../../../store/outbox/studySenders';
 import { AssignmentFacts } from '../AssignmentFacts';
 import { Marks } from '../Marks';
 import { useDueLabel } from '../useDueLabel';
-import { useFilteredPage } from '../useFilteredPage';
 import { StatusBadges } from './StatusBadges';
 import { UnsentSubmission } from './UnsentSubmission';
+import { useStudentAssignments } from './useStudentAssignments';
 
 function AssignmentCard({ assignment }: { assignment: StudentAssignment }): ReactNode {
   const { navigate } = useMainNavigation();
@@ -67,21 +64,21 @@ function AssignmentCard({ assignment }: { assignment: StudentAssignment }): Reac
 
 export function StudentAssignments(): ReactNode {
   const { t } = useTranslation();
-  const { assignments } = useServices();
-  const { id, batchIds } = useProfile();
+
   const currentTime = useServerTime(MINUTE_MS);
   const [status, setStatus] = useState<AssignmentStatus>('pending');
   const unsentItems = useOutboxItems(submissionSender);
 
-  const livePage = usePagedSubscription(['studentAssignments', id, batchIds], maxCount =>
-    assignments.subscribeToStudentAssignments(id, { batchIds }, maxCount),
-  );
-  const page = useFilteredPage(
-    { ...livePage, state: useOfflineCopy('assignments', livePage.state) },
-    assignment =>
-      getAssignmentStatus(assignment) === status &&
-      !unsentItems.some(item => item.queueId === assignment.id),
-  );
+  const page = useStudentAssignments();
+
+  const state = mapLoadState(page.state, assignments => {
+    const matches = assignments.filter(
+      assignment =>
+        getAssignmentStatus(assignment) === status &&
+        !unsentItems.some(item => item.queueId === assignment.id),
+    );
+    return status === 'pending' ? sortByUrgency(matches, currentTime) : matches;
+  });
 
   return (
     <Screen
@@ -101,10 +98,13 @@ export function StudentAssignments(): ReactNode {
     >
       <ItemList
         key={status}
-        {...page}
-        state={mapLoadState(page.state, items =>
-          status === 'pending' ? sortByUrgency(items, currentTime) : items,
-        )}
+        state={state}
+        // Paging on scroll would read the whole history whenever few assignments have this status.
+        footer={
+          page.hasMore && (
+            <Button variant="text" label={t('assignments.showOlder')} onPress={page.loadMore} />
+          )
+        }
         skeleton={<CardSkeleton count={3} />}
         header={
           unsentItems.length > 0 &&

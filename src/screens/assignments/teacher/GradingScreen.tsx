@@ -28,7 +28,7 @@ interface GradingViewProps {
   submission: Submission;
 }
 
-export function GradingView({ assignment, submission }: GradingViewProps): ReactNode {
+function GradingView({ assignment, submission }: GradingViewProps): ReactNode {
   const { t } = useTranslation();
   const { formatInlineDateTime } = useFormatters();
   const form = useGradeForm(assignment, submission);
@@ -40,6 +40,12 @@ export function GradingView({ assignment, submission }: GradingViewProps): React
       header={
         <>
           <ScreenHeader title={submission.studentName} subtitle={assignment.title} />
+          {form.hasNewGrade && (
+            <Notice
+              tone="accent"
+              message={t('assignments.grading.newGrade', { marks: submission.marks })}
+            />
+          )}
           {form.hasNewRevision && (
             <Notice
               tone="accent"

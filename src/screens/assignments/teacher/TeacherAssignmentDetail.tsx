@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Button,
   Card,
   Divider,
   ItemList,
@@ -68,6 +69,8 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
   const batch = useOwnBatches().find(({ id }) => id === batchId);
   const [section, setSection] = useState<ReviewSection>('submitted');
   const page = useReviewRows(assignment, section);
+  // Paging on scroll would read a whole large roster when few students are missing.
+  const hasUncheckedStudents = section === 'missing' && page.hasMore;
 
   return (
     <Screen
@@ -80,7 +83,7 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
               <AuthorMenu
                 title={assignment.title}
                 deleteMessage={t('assignments.deleteMessage')}
-                onEdit={() => navigate('AssignmentEditor', { assignmentId })}
+                onEdit={() => navigate('EditAssignment', { assignmentId })}
                 deleteItem={() => callFunction('deleteAssignment', { assignmentId })}
               />
             )
@@ -89,7 +92,16 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
       }
     >
       <ItemList
-        {...page}
+        {...(hasUncheckedStudents ? { state: page.state } : page)}
+        footer={
+          hasUncheckedStudents && (
+            <Button
+              variant="text"
+              label={t('assignments.review.checkMore')}
+              onPress={page.loadMore}
+            />
+          )
+        }
         header={
           <>
             <ProgressCard assignment={assignment} studentCount={batch?.studentCount} />
@@ -104,12 +116,16 @@ function AssignmentReview({ assignment }: { assignment: Assignment }): ReactNode
             />
           </>
         }
-        empty={{
-          icon: section === 'graded' ? NotebookPen : CircleCheckBig,
-          tone: section === 'graded' ? 'primary' : 'success',
-          title: t(`assignments.review.empty.${section}.title`),
-          message: t(`assignments.review.empty.${section}.message`),
-        }}
+        empty={
+          hasUncheckedStudents
+            ? null
+            : {
+                icon: section === 'graded' ? NotebookPen : CircleCheckBig,
+                tone: section === 'graded' ? 'primary' : 'success',
+                title: t(`assignments.review.empty.${section}.title`),
+                message: t(`assignments.review.empty.${section}.message`),
+              }
+        }
         renderItem={row =>
           'pageUrls' in row ? (
             <SubmissionRow submission={row} maxMarks={maxMarks} />

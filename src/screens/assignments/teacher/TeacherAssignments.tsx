@@ -86,12 +86,13 @@ export function TeacherAssignments(): ReactNode {
   const page = usePagedSubscription(['assignments', batchIds], maxCount =>
     assignments.subscribeToAssignments({ batchIds }, maxCount),
   );
+  const [defaultBatchId] = batchIds;
   const createAction =
-    batchIds.length > 0
+    defaultBatchId !== undefined
       ? {
           label: t('assignments.editor.newTitle'),
           icon: Plus,
-          onPress: () => navigate('AssignmentEditor'),
+          onPress: () => navigate('NewAssignment', { batchId: defaultBatchId }),
         }
       : undefined;
 
@@ -130,7 +131,11 @@ export function TeacherAssignments(): ReactNode {
         empty={{
           icon: NotebookPen,
           title: t('assignments.empty.teacher.title'),
-          message: t('assignments.empty.teacher.message'),
+          message: t(
+            createAction
+              ? 'assignments.empty.teacher.message'
+              : 'announcements.form.noBatches.teacher',
+          ),
           action: createAction,
         }}
         renderItem={assignment => (

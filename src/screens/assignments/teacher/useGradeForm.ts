@@ -20,6 +20,8 @@ interface GradeForm {
   viewedSubmission: Submission;
   hasNewRevision: boolean;
   showNewRevision(): void;
+  /** The submission has been graded elsewhere since this screen opened it. */
+  hasNewGrade: boolean;
   isSaving: boolean;
   /** With `opensNext`, continues to the assignment's oldest ungraded submission. */
   save(options: { opensNext: boolean }): void;
@@ -30,6 +32,7 @@ export function useGradeForm(assignment: Assignment, liveSubmission: Submission)
   const navigation = useMainNavigation();
   const { assignments, callFunction } = useServices();
   const [pinnedSubmission, setPinnedSubmission] = useState(liveSubmission);
+  const [hasStartedSave, setHasStartedSave] = useState(false);
   const hasNewRevision = liveSubmission.revisionId !== pinnedSubmission.revisionId;
   const viewedSubmission = hasNewRevision ? pinnedSubmission : liveSubmission;
 
@@ -41,6 +44,7 @@ export function useGradeForm(assignment: Assignment, liveSubmission: Submission)
 
   const saveAction = useAction(async ({ opensNext, ...grade }: Grade & { opensNext: boolean }) => {
     const { id: submissionId, revisionId, studentName } = viewedSubmission;
+    setHasStartedSave(true);
     await callFunction('gradeSubmission', { ...grade, submissionId, revisionId });
     releaseGuard();
     showToast(t('assignments.grading.saved', { name: studentName }));
@@ -61,6 +65,7 @@ export function useGradeForm(assignment: Assignment, liveSubmission: Submission)
     viewedSubmission,
     hasNewRevision,
     showNewRevision: () => setPinnedSubmission(liveSubmission),
+    hasNewGrade: !hasStartedSave && liveSubmission.gradedAt !== pinnedSubmission.gradedAt,
     isSaving: saveAction.isPending,
     save: options => handleSubmit(grade => saveAction.run({ ...grade, ...options }))(),
   };

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
+import { useReadFeedItems } from '../../../hooks/useFeedItems';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOfflineCopy } from '../../../hooks/useOfflineCopy';
 import { useOutboxItems } from '../../../hooks/useOutbox';
@@ -103,6 +104,7 @@ export function DoubtScreen({ route }: ScreenProps<'Doubt'>): ReactNode {
     `doubt/${doubtId}`,
     useSubscription(['doubt', doubtId], () => doubts.subscribeToDoubt(doubtId)),
   );
+  useReadFeedItems(doubtId);
 
   return (
     <LoadedScreen title={t('doubts.thread.title')} state={state}>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, Column, Composer, IconButton } from '../../../components';
 import { PhotoErrorNotice } from '../../../components/attachments/PhotoErrorNotice';
 import { PhotoList } from '../../../components/attachments/PhotoField';
+import { useAttachmentDraft } from '../../../components/attachments/useAttachmentDraft';
 import { usePhotoDraft } from '../../../components/attachments/usePhotoDraft';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useOutbox } from '../../../hooks/useOutbox';
@@ -14,7 +15,7 @@ import { doubtReplySender } from '../../../store/outbox/studySenders';
 export function ReplyComposer({ doubt }: { doubt: Doubt }): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const photoDraft = usePhotoDraft(1);
+  const photoDraft = usePhotoDraft(useAttachmentDraft(), 1);
   const [text, setText] = useState('');
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const hasContent = text.trim() !== '' || photoDraft.isFull;

@@ -2,7 +2,10 @@ import { MAX_MATERIAL_BYTES, MEGABYTE, type Material } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, ListRow } from '../../../components';
-import type { AttachmentDraft } from '../../../components/attachments/useAttachmentDraft';
+import {
+  useAttachmentDirectory,
+  type AttachmentDraft,
+} from '../../../components/attachments/useAttachmentDraft';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useAppScope';
 import { translateError } from '../../../i18n/translateError';
@@ -27,11 +30,11 @@ export function FileField({
 }: FileFieldProps): ReactNode {
   const { t } = useTranslation();
   const { documentPicker } = useServices();
+  const outputDirectory = useAttachmentDirectory();
   const maxBytes = MAX_MATERIAL_BYTES[type];
 
   const pickAction = useAction(
     async () => {
-      const { outputDirectory } = draft;
       const pickedFile = await documentPicker.pickFile({ type, maxBytes, outputDirectory });
       if (pickedFile) {
         draft.reset();

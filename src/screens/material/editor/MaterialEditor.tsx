@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import type { LocalFile } from '../../../services/types';
 import { NoteView } from '../viewer/NoteView';
-import { useStoredMaterials } from '../useCourseMaterials';
+import { useCourseTitles, useStoredMaterials } from '../useCourseMaterials';
 import { FileField } from './FileField';
 import { SuggestionField } from './SuggestionField';
 import { useMaterialForm, type MaterialFormValues } from './useMaterialForm';
@@ -30,6 +30,7 @@ export function MaterialEditor({ defaultValues, editedMaterial }: MaterialEditor
   const { t } = useTranslation();
   const { form, fileDraft, isFileMissing, submit } = useMaterialForm(defaultValues, editedMaterial);
   const materials = useStoredMaterials(defaultValues.courseId) ?? [];
+  const courseTitle = useCourseTitles().get(defaultValues.courseId);
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [type, subject] = form.watch(['type', 'subject']);
 
@@ -43,7 +44,13 @@ export function MaterialEditor({ defaultValues, editedMaterial }: MaterialEditor
   return (
     <Screen
       hasGradient={!isPreviewing}
-      header={<ScreenHeader title={t(editedMaterial ? 'material.editor.title' : 'material.add')} />}
+      header={
+        <ScreenHeader
+          title={t(editedMaterial ? 'material.editor.title' : 'material.add')}
+          subtitle={courseTitle}
+        />
+      }
+      offlineMessage={t('material.unsent.offlineBanner')}
       footer={
         <>
           {type === 'note' && (

@@ -1,4 +1,4 @@
-import { AppError } from '@lamplight/domain';
+import { AppError, type MaterialType } from '@lamplight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
@@ -9,6 +9,7 @@ import { MaterialBody } from './MaterialBody';
 const SAVED_COPY = { contentId: 'v1', path: 'old.pdf', sizeBytes: 1, savedAt: 0 };
 
 function renderBody({
+  type = 'pdf' as MaterialType,
   contentId = 'v1',
   copies = {},
   filePaths = [] as string[],
@@ -18,7 +19,7 @@ function renderBody({
   const storage = createMemoryStorage({
     'users/asha/materialCopies': JSON.stringify({ state: copies, version: 1 }),
   });
-  return renderWithServices(<MaterialBody material={buildMaterial({ contentId })} />, {
+  return renderWithServices(<MaterialBody material={buildMaterial({ type, contentId })} />, {
     isOnline,
     services: {
       storage,
@@ -32,6 +33,8 @@ function renderBody({
         remove: async () => undefined,
       },
       PdfView: ({ uri }) => <Text>{uri}</Text>,
+      VideoView: ({ uri }) => <Text>{uri}</Text>,
+      playbackPositions: { fetchPosition: async () => null },
     },
   });
 }
@@ -72,4 +75,30 @@ it('opens an outdated copy offline, and says so', async () => {
 it('downloads again when the device has lost the saved file', async () => {
   await renderBody({ copies: { digoxin: SAVED_COPY } });
   expect(await screen.findByText(/v1\.pdf$/)).toBeVisible();
+});
+
+describe('Watch now', () => {
+  async function startStream() {
+    let finishDownload = () => {};
+    const download = jest.fn(() => new Promise<void>(resolve => (finishDownload = resolve)));
+    const { scope } = await renderBody({ type: 'video', download });
+    fireEvent.press(await screen.findByRole('button', { name: 'Watch now' }));
+    await screen.findByText('memory://digoxin');
+    finishDownload();
+    await screen.findByText('Saved');
+    return scope.connectionStore;
+  }
+
+  it('keeps streaming when the download ends', async () => {
+    await startStream();
+    expect(screen.getByText('memory://digoxin')).toBeOnTheScreen();
+  });
+
+  it('stays on the saved copy after the connection drops and returns', async () => {
+    const connectionStore = await startStream();
+    act(() => connectionStore.setState({ isOnline: false }));
+    await screen.findByText(/v1\.mp4$/);
+    act(() => connectionStore.setState({ isOnline: true }));
+    expect(await screen.findByText(/v1\.mp4$/)).toBeOnTheScreen();
+  });
 });

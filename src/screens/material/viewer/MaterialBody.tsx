@@ -31,8 +31,12 @@ export function MaterialBody({ material }: { material: Material }): ReactNode {
   const streamAction = useAction(async (url: string) => setStreamUri(await mediaStore.getUrl(url)));
   const { id, type, title, url } = material;
 
+  // Once the saved copy has taken over, a reconnect must not return to the stream.
+  if (streamUri !== undefined && !isOnline) {
+    setStreamUri(undefined);
+  }
   // The stream continues after the download ends, because a change of source interrupts playback.
-  if (streamUri !== undefined && isOnline) {
+  if (streamUri !== undefined) {
     return <VideoLesson material={material} uri={streamUri} />;
   }
   if (state.status === 'loading' && download?.status === 'active' && url !== null) {

@@ -5,6 +5,7 @@ import { Screen, ScreenHeader } from '../../../components';
 import { AuthorMenu } from '../../../components/study/AuthorMenu';
 import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useServices } from '../../../hooks/useAppScope';
+import { useReadFeedItems } from '../../../hooks/useFeedItems';
 import { useOutboxItems } from '../../../hooks/useOutbox';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
@@ -23,6 +24,7 @@ export function MaterialViewerScreen({
   const profile = useProfile();
   const state = useMaterial(materialId);
   const unsentItems = useOutboxItems(materialSender, materialId);
+  useReadFeedItems(materialId);
 
   return (
     <LoadedScreen title={t('material.title')} state={state}>

@@ -24,7 +24,6 @@ import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { useAppScope } from '../../../hooks/useAppScope';
 import { useSaveAction } from '../../../hooks/useSaveAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAssignment } from '../useAssignment';
 
@@ -32,10 +31,15 @@ import { useAssignment } from '../useAssignment';
 const DEFAULT_DUE_OFFSET_MS = 3 * DAY_MS + 21 * HOUR_MS;
 const DEFAULT_MAX_MARKS = 20;
 
-function AssignmentEditor({ assignment }: { assignment?: Assignment }): ReactNode {
+interface AssignmentEditorProps {
+  batchId: string;
+  assignment?: Assignment;
+}
+
+function AssignmentEditor({ batchId, assignment }: AssignmentEditorProps): ReactNode {
   const { t } = useTranslation();
   const { services, serverClock } = useAppScope();
-  const { batchIds } = useProfile();
+
   const [assignmentId] = useState(() => assignment?.id ?? nanoid());
 
   const schema = assignmentFormSchema.extend({
@@ -45,7 +49,7 @@ function AssignmentEditor({ assignment }: { assignment?: Assignment }): ReactNod
     ),
   });
   const { control, formState, handleSubmit } = useSchemaForm(schema, {
-    batchId: assignment?.batchId ?? batchIds[0] ?? '',
+    batchId,
     title: assignment?.title ?? '',
     instructions: assignment?.instructions ?? '',
     dueAt: assignment?.dueAt ?? getIndiaDayStart(serverClock.getTime()) + DEFAULT_DUE_OFFSET_MS,
@@ -115,15 +119,16 @@ function AssignmentEditor({ assignment }: { assignment?: Assignment }): ReactNod
   );
 }
 
-function StoredAssignmentEditor({ assignmentId }: { assignmentId: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <LoadedScreen title={t('assignments.editor.editTitle')} state={useAssignment(assignmentId)}>
-      {assignment => <AssignmentEditor assignment={assignment} />}
-    </LoadedScreen>
-  );
+export function NewAssignmentScreen({ route }: ScreenProps<'NewAssignment'>): ReactNode {
+  return <AssignmentEditor batchId={route.params.batchId} />;
 }
 
-export function AssignmentEditorScreen({ route }: ScreenProps<'AssignmentEditor'>): ReactNode {
-  return route.params ? <StoredAssignmentEditor {...route.params} /> : <AssignmentEditor />;
+export function EditAssignmentScreen({ route }: ScreenProps<'EditAssignment'>): ReactNode {
+  const { t } = useTranslation();
+  const state = useAssignment(route.params.assignmentId);
+  return (
+    <LoadedScreen title={t('assignments.editor.editTitle')} state={state}>
+      {assignment => <AssignmentEditor batchId={assignment.batchId} assignment={assignment} />}
+    </LoadedScreen>
+  );
 }
