@@ -32,6 +32,7 @@ async function openMenu(page: Page): Promise<void> {
 test("a teacher's announcement appears on the student's Home", async ({ backend, openDevice }) => {
   const { teacher, student } = await backend.createClassroom();
   const { page: studentPage } = await openDevice(student);
+  await expect(getVisibleText(studentPage, 'No announcements yet')).toBeVisible();
   const { page } = await openDevice(teacher);
 
   await page.getByRole('button', { name: 'New announcement' }).click();
@@ -52,6 +53,7 @@ test("an admin's announcement reaches a parent of the chosen batch", async ({
   await page.getByRole('button', { name: 'Announce' }).click();
   await page.getByRole('checkbox', { name: batch.name }).click();
   await postAnnouncement(page, 'Prelims on Sunday');
+  await expect(page.getByText('Announcement posted')).toBeVisible();
 
   const { page: parentPage } = await openDevice(parent);
   await parentPage.getByRole('tab', { name: 'More' }).click();

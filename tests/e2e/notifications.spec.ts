@@ -3,7 +3,7 @@ import { getPushTokens } from '../../functions/src/notifications/pushTokens';
 import type { Backend } from '../support/backend';
 import { expect, test, waitUntil } from '../support/e2e';
 import type { Classroom } from '../support/factories';
-import { enqueueEvent } from '../support/messaging';
+import { enqueueEvent, waitForFeedItems } from '../support/messaging';
 import { createUniqueId } from '../support/testProject';
 import { getBell, getVisibleText } from './pages/messaging';
 
@@ -30,8 +30,9 @@ async function turnOnAlerts(backend: Backend, page: Page, user: { id: string }):
 test.describe('the feed', () => {
   test('an item opens its screen and becomes read', async ({ backend, openDevice }) => {
     const classroom = await backend.createClassroom();
-    const { page } = await openDevice(classroom.student);
     await announce(backend, classroom, 'Holiday');
+    await waitForFeedItems(backend, classroom.student);
+    const { page } = await openDevice(classroom.student);
 
     await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
     await page.getByRole('button', { name: /^Unread, Announcement, Holiday/ }).click();
@@ -45,6 +46,7 @@ test.describe('the feed', () => {
     const classroom = await backend.createClassroom();
     await announce(backend, classroom, 'Holiday');
     await announce(backend, classroom, 'Revision');
+    await waitForFeedItems(backend, classroom.student, 2);
     const { page } = await openDevice(classroom.student);
     await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
     await page.getByRole('radio', { name: 'Unread' }).click();
@@ -63,6 +65,7 @@ test.describe('the feed', () => {
         content: { kind: 'course_added', refId: 'course', title: `Course ${index}` },
       });
     }
+    await waitForFeedItems(backend, student, 25);
     const { page } = await openDevice(student);
     await page.getByRole('button', { name: 'Notifications, 9+ unread' }).click();
     await getVisibleText(page, 'Course 25').hover();
@@ -78,6 +81,7 @@ test.describe('the feed', () => {
     const batch = await backend.createBatch();
     const admin = await backend.createUser('admin');
     await backend.invokeAs(admin, 'enrolStudent', { batchId: batch.id, studentId: student.id });
+    await waitForFeedItems(backend, student);
     const { page } = await openDevice(student);
 
     await getBell(page).click();

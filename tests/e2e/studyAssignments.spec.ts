@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@lamplight/domain';
 import { expect, test } from '../support/e2e';
+import { waitForFeedItems } from '../support/messaging';
 import { storeAssignment, storeSubmission } from '../support/study';
 import { fillField, openTab, pressButton } from './pages/account';
 import { chooseRadio } from './pages/authoring';
@@ -137,6 +138,7 @@ test("a new assignment reaches the student's feed", async ({ backend, openDevice
   await fillField(teacherPage, 'Instructions', 'Use the Parkland formula.');
   await pressButton(teacherPage, 'Publish');
   await expectText(teacherPage, '0 of 1 submitted');
+  await waitForFeedItems(backend, student);
 
   const { page: studentPage } = await openDevice(student);
   await openNotification(studentPage, /New assignment, Burns/);

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/e2e';
+import { waitForFeedItems } from '../support/messaging';
 import { publishPdf } from '../support/study';
 import { fillField, openTab, pressButton } from './pages/account';
 import { chooseFile, chooseRadio } from './pages/authoring';
@@ -55,6 +56,7 @@ test("a teacher's upload, replacement and deletion each reach the student", asyn
   await choosePdf(teacherPage, 'Choose', 2);
   await expectText(teacherPage, 'Lab values.pdf');
   await pressButton(teacherPage, 'Publish');
+  await waitForFeedItems(backend, student);
 
   const { page: studentPage } = await openDevice(student);
   await openNotification(studentPage, /New material, Lab values/);
@@ -89,6 +91,7 @@ test("a note is found by search, and shows the teacher's HTML as text", async ({
   await fillField(teacherPage, 'Title', 'Digoxin');
   await fillField(teacherPage, 'Note text', '# Hold if pulse <b>60</b>');
   await pressButton(teacherPage, 'Publish');
+  await waitForFeedItems(backend, student);
 
   const { page } = await openDevice(student);
   await pressButton(page, 'Material');

@@ -6,6 +6,7 @@ import {
   type NotificationEvent,
 } from '@lamplight/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { waitUntil } from '../../dev/waitUntil';
 import { findDocument, listDocuments } from '../../functions/src/common/documents';
 import { deliverEvent } from '../../functions/src/notifications/deliverEvent';
 import { enqueueNotification } from '../../functions/src/notifications/enqueueNotification';
@@ -69,4 +70,13 @@ export async function storeMessage(
 
 export function findThread({ firestore }: Backend, threadId: string): Promise<ChatThread | null> {
   return findDocument(firestore.doc(`chatThreads/${threadId}`));
+}
+
+/** The emulator can miss a write that races a new listener, so call this before opening the feed. */
+export async function waitForFeedItems(
+  backend: Backend,
+  user: { id: string },
+  itemCount = 1,
+): Promise<void> {
+  await waitUntil(async () => (await listFeed(backend, user)).length >= itemCount);
 }

@@ -52,9 +52,9 @@ export async function openAssignment(page: Page, statusName?: string) {
   await pressButton(page, /^Care plan, /);
 }
 
-/** Starts on a tab that has the bell. */
+/** Starts on a tab that has the bell, and waits for its badge. */
 export async function openNotification(page: Page, name: RegExp) {
-  await pressButton(page, /^Notifications/);
+  await pressButton(page, /^Notifications, \d+ unread/);
   await pressButton(page, name);
 }
 
