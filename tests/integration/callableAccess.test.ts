@@ -116,6 +116,16 @@ describe('a valid request from the wrong caller', () => {
     },
   );
 
+  it.each(listCases(['batch', 'author']).filter(({ role }) => role === 'teacher'))(
+    '$name rejects a teacher who has left the batch',
+    async ({ name }) => {
+      const request = await prepareRequest(name);
+      await assignTeachers([batchPeers.teacher]);
+
+      await expectRefusal(context.teacher, name, request);
+    },
+  );
+
   it.each([
     { name: 'saveAnnouncement', idField: 'announcementId' },
     { name: 'saveAssignment', idField: 'assignmentId' },

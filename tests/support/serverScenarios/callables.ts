@@ -32,6 +32,7 @@ interface CallableScenario<Name extends CallableName> {
   prepare(context: ScenarioContext): Promise<[caller: Member, request: CallableInput<Name>]>;
 }
 
+const CASH_SETTLEMENT = { method: 'cash', reference: '' } as const;
 const REGRADE = { questionId: 'q1', correctIndexes: [1], isBonus: false, explanation: '' };
 
 /** One valid call of each callable, for the access tests, the index check and the benchmarks. */
@@ -373,6 +374,22 @@ export const callableScenarios: { [Name in CallableName]: CallableScenario<Name>
       const request = buildIssueRequest(backend, { type: 'batch', id: batch.id });
       await backend.invokeAs(admin, 'issueInvoices', request);
       return [admin, request];
+    },
+  },
+  settleInvoice: {
+    scope: 'role',
+    prepare: async context => [
+      context.admin,
+      { invoiceId: await fixtures.issueInvoice(context), ...CASH_SETTLEMENT },
+    ],
+  },
+  undoSettlement: {
+    scope: 'role',
+    async prepare(context) {
+      const { backend, admin } = context;
+      const invoiceId = await fixtures.issueInvoice(context);
+      await backend.invokeAs(admin, 'settleInvoice', { invoiceId, ...CASH_SETTLEMENT });
+      return [admin, { invoiceId }];
     },
   },
   createPaymentOrder: {
