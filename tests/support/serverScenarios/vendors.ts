@@ -17,5 +17,5 @@ export const scenarioVendors = {
     closeRoom: ignoreCall,
   },
   paymentProvider: createFakePaymentProvider(),
-  mediaRemover: { removeDirectory: ignoreCall },
+  mediaRemover: { removeDirectory: ignoreCall, copyFile: async () => null },
 } satisfies Partial<Dependencies>;
