@@ -17,6 +17,11 @@ it.each([
   '१-ख २-घ ३-क',
   '3-a 1-b 2-d',
   'B\nD\nA',
+  '1-ii 2-iv 3-i',
+  '1-बी 2-डी 3-ए',
+  '"Question";"Answer"\r\n"1";"B"\r\n"2";"D"\r\n"3";"A"',
+  'Answer\tQuestion\nB\t1\nD\t2\nA\t3',
+  'Q.No\t1\t2\t3\nAns\tB\tD\tA',
 ])('applies %j', text => {
   expect(listKeys(text)).toEqual([1, 3, 0]);
 });

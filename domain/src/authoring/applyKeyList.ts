@@ -1,9 +1,13 @@
 import { groupByKey } from '../collections';
 import type { DraftQuestion } from './draft';
-import { createLabel } from './import/labels';
+import { flattenKeyTable } from './import/keyTables';
+import { createLabel, LETTER_SOURCE, ROMAN_SOURCE } from './import/labels';
+import { normalizeText } from './import/normalizeText';
 import { parseKeyList, type KeyList } from './import/parseKeyList';
 
 export const MAX_KEY_LIST_LENGTH = 20_000;
+
+const KEY_SYMBOL = new RegExp(`${LETTER_SOURCE}|${ROMAN_SOURCE}|\\d`, 'gi');
 
 export interface KeyListProblem {
   code: 'unreadable' | 'question_absent' | 'option_absent' | 'several_keys';
@@ -30,14 +34,15 @@ function parseLetterSequence(text: string, questionCount: number): KeyList | nul
 }
 
 function listKeyIndexes(key: string): number[] {
-  const symbols = key.replace(/and|or/gi, '').match(/[^\s()[\],/&+]/g) ?? [];
+  const symbols = key.replace(/and|or/gi, '').match(KEY_SYMBOL) ?? [];
   return symbols.map(symbol => createLabel(symbol).index);
 }
 
 /** Sets the keys in `text`, such as `1-b 2-d`, on the questions at those positions. */
 export function applyKeyList(questions: DraftQuestion[], text: string): KeyListResult {
+  const list = flattenKeyTable(normalizeText(text));
   const { items, unreadFragments } =
-    parseLetterSequence(text, questions.length) ?? parseKeyList(text);
+    parseLetterSequence(list, questions.length) ?? parseKeyList(list);
   const result: KeyListResult = {
     questions: [...questions],
     appliedCount: 0,

@@ -27,9 +27,9 @@ function readKeyLine(line: TextLine, isInSection: boolean): KeyListItem[] {
   const { items, unreadFragments } = parseKeyList(list);
   const isComplete = unreadFragments.length === 0;
   if (!isInSection) {
-    // `Answer: 1-2` and `Answer: 5 g` are one question's key.
+    // `Answer: 1-2` and `Answer: 5 g` are one question's key, and `1. IV` is an option.
     const minCount = list === line.text ? 1 : 2;
-    const hasLetterKeys = items.every(({ key }) => !/\d/.test(key));
+    const hasLetterKeys = items.every(({ key }) => !/[\div]/i.test(key));
     return isComplete && items.length >= minCount && (hasLetterKeys || items.length > 2)
       ? items
       : [];

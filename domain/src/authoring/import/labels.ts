@@ -1,6 +1,6 @@
 import { normalizeDigits } from '../../validation';
 
-export type LabelAlphabet = 'lowercase' | 'uppercase' | 'digit' | 'hindi';
+export type LabelAlphabet = 'lowercase' | 'uppercase' | 'digit' | 'hindi' | 'roman';
 
 /** The marker before an option or a question, such as `(b)`, `B.` or `2)`. */
 export interface Label {
@@ -13,12 +13,14 @@ export interface Label {
 
 // Latin letters run past MAX_OPTION_COUNT, so that a seventh option is reported.
 const LATIN_LETTERS = 'abcdefgh';
-const HINDI_ALPHABETS = ['कखगघङच', 'अबसद'];
+const HINDI_ALPHABETS = [[...'कखगघङच'], [...'अबसद'], ['ए', 'बी', 'सी', 'डी']];
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 
 /** A regular expression source that matches one option letter. Use it with the `i` flag. */
-export const LETTER_SOURCE = `[${LATIN_LETTERS}${HINDI_ALPHABETS.join('')}]`;
+export const LETTER_SOURCE = `(?:[बसड]ी|[${LATIN_LETTERS}कखगघङचअबसदए])`;
+export const ROMAN_SOURCE = '(?:iv|vi{0,3}|i{1,3})';
 
-/** `symbol` is a match of LETTER_SOURCE, or a number. */
+/** `symbol` is a match of LETTER_SOURCE or ROMAN_SOURCE, or a number. */
 export function createLabel(symbol: string, punctuation = ''): Label {
   const number = Number(normalizeDigits(symbol));
   if (!Number.isNaN(number)) {
@@ -29,6 +31,9 @@ export function createLabel(symbol: string, punctuation = ''): Label {
     return { alphabet: 'hindi', index: hindiAlphabet.indexOf(symbol), punctuation };
   }
   const letter = symbol.toLowerCase();
+  if (ROMAN_NUMERALS.includes(letter)) {
+    return { alphabet: 'roman', index: ROMAN_NUMERALS.indexOf(letter), punctuation };
+  }
   const alphabet = letter === symbol ? 'lowercase' : 'uppercase';
   return { alphabet, index: LATIN_LETTERS.indexOf(letter), punctuation };
 }
@@ -54,7 +59,9 @@ const MARKER = [
   `${LETTER_SOURCE}\\.(?=\\d)`,
   `${SYMBOL}:(?= |$)`,
 ].join('|');
-const LEADING_LABEL = new RegExp(`^(?:option )?(${MARKER}|${SYMBOL} [-–](?= \\D))`, 'i');
+// `1 - 2 days` and `C-section` are text too.
+const DASH_MARKER = `${SYMBOL} ?[-–](?= \\D)|${LETTER_SOURCE} ?[-–](?= )`;
+const LEADING_LABEL = new RegExp(`^(?:option )?(${MARKER}|${DASH_MARKER})`, 'i');
 const INLINE_LABEL = new RegExp(`(?<=[ ?:])(?:${MARKER})`, 'gi');
 /** More than one question has, with its statements and references to options. */
 const MAX_INLINE_LABEL_COUNT = 40;

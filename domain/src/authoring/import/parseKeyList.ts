@@ -1,5 +1,5 @@
 import { normalizeDigits } from '../../validation';
-import { LETTER_SOURCE } from './labels';
+import { LETTER_SOURCE, ROMAN_SOURCE } from './labels';
 import { removeMarkup } from './normalizeText';
 
 export interface KeyListItem {
@@ -18,7 +18,7 @@ export const KEY_LIST_HEADING =
   /^(?:(?:correct )?answers?(?: ?keys?| sheet| (?:and|with|&) explanations?)?|ans\.?(?: key)?|keys?|solutions|q\.? ?no\.? (?:answer|ans\.?|key)|उत्तर(?: ?कुंजी| ?माला)?)(?: ?[:\-–]+ ?| |$)/i;
 
 const WORD_END = "(?![\\w'\\u0900-\\u097f])";
-const LETTER = `[([]?${LETTER_SOURCE}${WORD_END}[)\\]]?`;
+const LETTER = `[([]?(?:${LETTER_SOURCE}|${ROMAN_SOURCE})${WORD_END}[)\\]]?`;
 const LETTERS = `${LETTER}(?: ?(?:[,/&+]|and|or) ?${LETTER}){0,5}`;
 const DIGIT = `[([]?\\d${WORD_END}[)\\]]?(?:[/&+]\\d${WORD_END}){0,5}`;
 const SEPARATOR = ' ?[-–—.:)=>→,|]{1,2} ?';

@@ -31,6 +31,10 @@ describe('layouts', () => {
     ['the option text as the key', `${HEADER}\n${ROW.replace(/B$/, 'liver')}`],
     ['the option number as the key', `${HEADER}\n${ROW.replace(/B$/, '2')}`],
     ['the column name as the key', `${HEADER}\n${ROW.replace(/B$/, 'Option B')}`],
+    ['names in two languages', `Question / प्रश्न,A,B,C,Correct answer / उत्तर\n${ROW}`],
+    ['Hindi option names', `प्रश्न,विकल्प क,विकल्प ख,विकल्प ग,सही उत्तर\n${ROW.replace(/B$/, 'ख')}`],
+    ['a serial number named Question', `Question,Question text,A,B,C,Answer\n1,${ROW}`],
+    ['a full-width key', `${HEADER}\n${ROW.replace(/B$/, 'Ｂ')}`],
     ['cells copied without their header', `1\t${ROW.replaceAll(',', '\t')}`],
   ])('reads %s', (_name, text) => {
     expect(parseQuestions(text)).toMatchObject({ questions: [LIVER], errors: [] });
@@ -42,6 +46,15 @@ describe('layouts', () => {
     );
     expect(questions).toEqual([
       { ...LIVER, explanation: 'Yes, it does.', subject: 'Anatomy', marks: 2 },
+    ]);
+  });
+
+  it('joins the English and Hindi columns of each text', () => {
+    const { questions } = parseQuestions(
+      'Question (English),Question (Hindi),A,B,A Hindi,B Hindi,Key\nWhich?,कौन?,Liver,60,यकृत,60,B',
+    );
+    expect(questions).toMatchObject([
+      { text: 'Which?\nकौन?', options: ['Liver\nयकृत', '60'], correctIndex: 1 },
     ]);
   });
 
@@ -71,6 +84,9 @@ describe('reports', () => {
       'Which?,Spleen, or not,Liver,Kidney,',
     ],
     ['missing_columns', 'a key in an option column', 'Which?,Spleen,Liver,B'],
+    ['cell_corrupted', 'a range saved as a date', 'How many hours?,02-Apr,04-Jun,14-16,B'],
+    ['cell_corrupted', 'an option saved as a formula', 'Which sign?,#NAME?,Normal,Absent,B'],
+    ['cell_corrupted', 'Hindi saved as question marks', '????? ???,60,72,90,B'],
     ['key_missing', 'an empty key', 'Which?,Spleen,Liver,Kidney,'],
     ['multiple_answers', 'two keys', 'Which?,Spleen,Liver,Kidney,"A,B"'],
     ['key_ambiguous', 'a letter that is also another option', 'Which group?,O,A,B,A'],

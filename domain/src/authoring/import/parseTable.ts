@@ -4,19 +4,38 @@ import { collapseWhitespace } from './normalizeText';
 import { resolveKey, type KeyResolution } from './resolveKey';
 import { countFilledCells, inferColumns, readHeader, type TableColumns } from './tableColumns';
 import { DELIMITERS, readRows, type TableRow } from './tableRows';
+import { joinTranslations } from './translations';
 import type { EntryErrorCode, ImportEntry, ParsedPaper } from './types';
 
 /** The rows that are searched for the header, which can be below a title. */
 const SAMPLE_ROW_COUNT = 15;
 /** Leaves room for titles, notes and repeated headers. */
 const MAX_ROW_COUNT = 2 * MAX_QUESTION_COUNT;
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** What Excel saves for `2-4`, for `+ve`, and for Hindi in an encoding other than UTF-8. */
+const CORRUPTED_CELL = new RegExp(
+  `^(?:\\d{1,2}-${MONTH}(?:-\\d{2,4})?|${MONTH}-\\d{2}|#(?:NAME\\?|VALUE!|REF!|ERROR!)|\\?{2}[? ]*)$`,
+  'm',
+);
 
 function getCell(row: TableRow, column: number): string {
   return (row.cells[column] ?? '').split('\n').map(collapseWhitespace).join('\n');
 }
 
+function joinCells(row: TableRow, columns: number[]): string {
+  return joinTranslations(columns.map(column => getCell(row, column)));
+}
+
+/** A column named `Question` beside `Question text` holds the serial number. */
+function getQuestionText(row: TableRow, columns: number[]): string {
+  return joinCells(
+    row,
+    columns.filter(column => columns.length === 1 || !/^\d+\.?$/.test(getCell(row, column))),
+  );
+}
+
 function listOptions(row: TableRow, columns: TableColumns): string[] {
-  const cells = columns.options.map(column => getCell(row, column));
+  const cells = columns.options.map(optionColumns => joinCells(row, optionColumns));
   return cells.slice(0, countFilledCells(cells));
 }
 
@@ -36,7 +55,11 @@ function findLayoutError(
   }
   const lastCell = row.cells.at(-1) ?? '';
   const isKeyInOptions = row.cells.length <= columns.key && /^[a-f]$/i.test(lastCell);
-  return isKeyInOptions ? 'missing_columns' : null;
+  if (isKeyInOptions) {
+    return 'missing_columns';
+  }
+  const texts = [getQuestionText(row, columns.text), ...listOptions(row, columns)];
+  return texts.some(text => CORRUPTED_CELL.test(text)) ? 'cell_corrupted' : null;
 }
 
 function readEntries(
@@ -58,10 +81,10 @@ function readEntries(
     return createEntry({
       lineNumber: row.lineNumber,
       sourceText: row.text,
-      text: getCell(row, columns.text),
+      text: getQuestionText(row, columns.text),
       options,
       key,
-      explanation: getCell(row, columns.explanation),
+      explanation: joinCells(row, columns.explanation),
       subject: getCell(row, columns.subject),
       marksText: getCell(row, columns.marks).replace(/^(\d+),(\d{1,2})$/, '$1.$2'),
       layoutErrorCode: findLayoutError(row, columns, key, headerCellCount),

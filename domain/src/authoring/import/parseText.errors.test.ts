@@ -35,7 +35,11 @@ describe('reports', () => {
       `${STEM}\na) Clostridium difficile\nb) x\nc) y\nAns: C. difficile`,
     ],
     ['options_out_of_order', 'a skipped label', `${STEM}\na) Spleen\nb) Liver\nd) Kidney\nAns: b`],
-    ['options_out_of_order', 'options in two columns', `${STEM}\n(a) w (c) y\n(b) x (d) z\nAns: b`],
+    [
+      'options_out_of_order',
+      'six options in two columns',
+      `${STEM}\n(a) u (d) x\n(b) v (e) y\n(c) w (f) z\nAns: b`,
+    ],
     [
       'too_many_options',
       'seven options',

@@ -1,10 +1,14 @@
 import { MAX_QUESTION_COUNT } from '../../tests/types';
 import { assignListedKeys, extractKeySections } from './keySections';
+import { transposeKeyRows } from './keyTables';
 import { countLineBreaks, removeMarkup } from './normalizeText';
+import { extractPageFooters } from './pageFooters';
 import { splitIntoBlocks } from './questionBlocks';
 import { readBlock } from './readBlock';
-import { splitLine } from './splitLine';
+import { labelRomanOptions } from './romanOptions';
+import { splitLine, unstackOptionColumns } from './splitLine';
 import { classifyLine, MAX_LINE_LENGTH, type TextLine } from './textLines';
+import { mergeTranslation, pairTranslations } from './translations';
 import type { ImportEntry, ParsedPaper, SourceLine } from './types';
 
 /** About 60 lines for each of MAX_QUESTION_COUNT questions. */
@@ -40,17 +44,31 @@ function applySubjectHeadings(entries: ImportEntry[], firstSubject: string): Imp
 
 /** Parses a paper in running text. */
 export function parseText(text: string): ParsedPaper {
-  const lines = readLines(text);
-  const { questionLines, listedKeys } = extractKeySections(lines);
-  const { preamble, blocks } = splitIntoBlocks(
-    questionLines.flatMap((line, index) => splitLine(line, questionLines[index + 1])),
-    MAX_QUESTION_COUNT,
+  const lines = readLines(transposeKeyRows(text));
+  const { bodyLines, footerLines } = extractPageFooters(lines);
+  const { questionLines, listedKeys } = extractKeySections(bodyLines);
+  const splitLines = unstackOptionColumns(questionLines).flatMap((line, index, orderedLines) =>
+    splitLine(line, orderedLines[index + 1]),
   );
+  // A question and its translation are two blocks.
+  const division = splitIntoBlocks(labelRomanOptions(splitLines), 2 * MAX_QUESTION_COUNT);
+  const { preamble } = division;
+  const blocks = pairTranslations(division.blocks);
   const excess = blocks[MAX_QUESTION_COUNT] ?? lines[MAX_LINE_COUNT];
   const keptBlocks = blocks.slice(0, MAX_QUESTION_COUNT);
 
   const { keysByQuestion, unassignedLines } = assignListedKeys(keptBlocks, listedKeys);
-  const results = keptBlocks.map(block => readBlock(block, keysByQuestion.get(block) ?? []));
+  const results = keptBlocks.map(block => {
+    const original = readBlock(block, keysByQuestion.get(block) ?? []);
+    if (!block.translation) {
+      return original;
+    }
+    const translation = readBlock(block.translation, []);
+    return {
+      entry: mergeTranslation(original.entry, translation.entry),
+      skippedLines: [...original.skippedLines, ...translation.skippedLines],
+    };
+  });
   const entries = results.map(result => result.entry);
 
   const subjectHeading = entries.at(-1)?.question.subject
@@ -60,7 +78,8 @@ export function parseText(text: string): ParsedPaper {
     ...preamble.filter(line => line !== subjectHeading),
     ...results.flatMap(result => result.skippedLines),
     ...unassignedLines,
-  ];
+    ...footerLines,
+  ].sort((first, second) => first.lineNumber - second.lineNumber);
   return {
     entries: subjectHeading ? applySubjectHeadings(entries, subjectHeading.value) : entries,
     skippedLines: skippedLines.map(line => ({ lineNumber: line.lineNumber, text: line.text })),

@@ -4,15 +4,17 @@ import type { ListedKey } from './keySections';
 import { hasSameStyle, matchInlineLabels } from './labels';
 import type { QuestionBlock } from './questionBlocks';
 import { resolveKey, type KeyResolution, type OptionLabelling } from './resolveKey';
+import { convertRomanKey } from './romanOptions';
 import { isField, isHeading, type FieldKind, type TextLine } from './textLines';
+import { hasDevanagari } from './translations';
 import type { EntryErrorCode, ImportEntry } from './types';
 
 const MARKS_SUFFIX = / ?[([]([\d./]{1,6}) marks?[)\]]$/i;
 const ROMAN_LIST_ITEM = /^\(?(?:i{1,3}|iv|vi?)[.)] /i;
-const TICK = /^[✅✓✔☑]\ufe0f? ?| ?[✅✓✔☑]\ufe0f?$/u;
+const TICK = /^[✅✓✔☑]\ufe0f? ?| ?(?:[✅✓✔☑]\ufe0f?|\((?:[Cc]orrect(?: [Aa]nswer)?|सही उत्तर)\))$/u;
 const INLINE_QUESTION_NUMBER = / (?:q\.? ?)?\d{1,3}[.)] /i;
 
-/** Joins wrapped lines with a space, and keeps paragraphs and list items apart. */
+/** Joins wrapped lines with a space, and keeps paragraphs, list items and translations apart. */
 function joinLines(lines: TextLine[]): string {
   return lines
     .map((line, index) => {
@@ -23,8 +25,14 @@ function joinLines(lines: TextLine[]): string {
         return `\n\n${line.text}`;
       }
       const isListItem = line.label !== null || ROMAN_LIST_ITEM.test(line.text);
-      const followsListItem = index > 1 && lines[index - 1]?.label && /^[A-Z]/.test(line.text);
-      return `${isListItem || followsListItem ? '\n' : ' '}${line.text}`;
+      const { label, text: previousText = '' } = lines[index - 1] ?? {};
+      const followsListItem =
+        index > 1 && (label || ROMAN_LIST_ITEM.test(previousText)) && /^[A-Z]/.test(line.text);
+      const startsTranslation =
+        hasDevanagari(line.text) &&
+        !hasDevanagari(previousText) &&
+        !hasDevanagari(lines[0]?.value ?? '');
+      return `${isListItem || followsListItem || startsTranslation ? '\n' : ' '}${line.text}`;
     })
     .join('')
     .trim();
@@ -120,12 +128,15 @@ export function readBlock(
   const keyValues = [
     // `Ans 7. b` repeats the question's number.
     ...listValues('answer').map(value =>
-      value.replace(new RegExp(`^${block.number}[.:)] ?(?=\\(?[a-f]\\)?$)`, 'i'), ''),
+      value
+        .replace(new RegExp(`^${block.number}[.:)] ?(?=\\(?[a-f]\\)?$)`, 'i'), '')
+        .replace(TICK, ''),
     ),
     ...listedKeys.map(({ key }) => key),
     ...markedOptions.flatMap((option, index) => (TICK.test(option) ? [`(${index + 1})`] : [])),
   ];
-  const labelling = block.options[0]?.[0]?.number === 1 ? 'digits' : 'letters';
+  const alphabet = block.options[0]?.[0]?.label?.alphabet;
+  const labelling = alphabet === 'digit' ? 'digits' : 'letters';
   // A letter at the start of a stem, as in `E. coli`, is no marker.
   const stem = joinLines(
     block.stem.map(line =>
@@ -141,7 +152,11 @@ export function readBlock(
       .join('\n'),
     text: stem.replace(MARKS_SUFFIX, ''),
     options,
-    key: resolveKeys(keyValues, options, labelling),
+    key: resolveKeys(
+      alphabet === 'roman' ? keyValues.map(value => convertRomanKey(value, options)) : keyValues,
+      options,
+      labelling,
+    ),
     explanation: [...listValues('explanation'), ...listedKeys.map(key => key.explanation)]
       .filter(Boolean)
       .join('\n\n'),

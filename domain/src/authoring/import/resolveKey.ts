@@ -35,7 +35,7 @@ function listIndexesOf<Value>(values: readonly Value[], target: Value): number[]
   return values.flatMap((value, index) => (value === target ? [index] : []));
 }
 
-/** Also matches `Supine` to the bilingual option `Supine (चित)`. */
+/** Also matches `Supine` to the bilingual options `Supine (चित)` and `Supine / चित`. */
 function findOptionsByText(options: readonly string[], text: string): number[] {
   if (options.includes(text)) {
     return listIndexesOf(options, text);
@@ -44,7 +44,9 @@ function findOptionsByText(options: readonly string[], text: string): number[] {
   const normalizedOptions = options.map(normalizeOption);
   const candidates = normalizedOptions.includes(normalizedText)
     ? normalizedOptions
-    : normalizedOptions.map(option => option.split(' (')[0]);
+    : options.map(option =>
+        normalizeOption(option.split(/ \(|\n| ?\/ ?(?=[\u0904-\u0939])/, 1)[0] ?? ''),
+      );
   return listIndexesOf(candidates, normalizedText);
 }
 

@@ -76,9 +76,42 @@ function splitOptions(line: TextLine, nextLabel: Label | null): TextLine[] {
       );
 }
 
-function splitField(line: TextLine): TextLine[] {
-  const offset = line.text.search(INLINE_FIELD_START);
-  return splitAtOffsets(line, offset > 0 && line.kind !== 'explanation' ? [offset] : []);
+export function splitField(line: TextLine): TextLine[] {
+  // A field's own marker can hold a field name after a space: `✅ Ans:` or `Answer / उत्तर:`.
+  const searchOffset = isField(line) ? line.text.length - line.value.length : 0;
+  const offset = line.text.slice(searchOffset).search(INLINE_FIELD_START);
+  const hasInlineField = offset > 0 && line.kind !== 'explanation';
+  return splitAtOffsets(line, hasInlineField ? [searchOffset + offset] : []);
+}
+
+/** Returns the two options of a row such as `(a) Spleen (c) Kidney`, or null for any other line. */
+function splitColumnRow(line: TextLine | undefined, rowIndex: number): TextLine[] | null {
+  if (line?.label?.index !== rowIndex) {
+    return null;
+  }
+  const { label, text } = line;
+  const [match, otherMatch] = matchInlineLabels(text).filter(inlineMatch =>
+    hasSameStyle(inlineMatch.label, label),
+  );
+  return match?.label.index === rowIndex + 2 && !otherMatch && !isReference(text, match)
+    ? splitAtOffsets(line, [match.startOffset])
+    : null;
+}
+
+/** Puts four options that are printed down two columns in the order of their labels. */
+export function unstackOptionColumns(lines: TextLine[]): TextLine[] {
+  const orderedLines: TextLine[] = [];
+  for (let index = 0; index < lines.length; index++) {
+    const [first, third] = splitColumnRow(lines[index], 0) ?? [];
+    const [second, fourth] = (first && splitColumnRow(lines[index + 1], 1)) ?? [];
+    if (first && second && third && fourth) {
+      orderedLines.push(first, second, third, fourth);
+      index += 1;
+    } else {
+      orderedLines.push(...lines.slice(index, index + 1));
+    }
+  }
+  return orderedLines;
 }
 
 /** Splits a line that holds several of a question, its options, its key and its explanation. */

@@ -19,17 +19,26 @@ export interface TextLine extends SourceLine {
   followsBlank: boolean;
 }
 
-const SEPARATOR = ' ?[:.\\-–—=)]{1,3} ?';
-const ANSWER_NAME =
-  '(?:the )?(?:correct|right) (?:answer|ans|option|choice)|answer(?: key)?|ans|(?:सही )?उत्तर';
-const EXPLANATION_NAME = 'explanations?|expl?|rationale|solution|sol|व्याख्या|स्पष्टीकरण';
+/** Also matches the name in both languages: `Answer / उत्तर` or `Answer (उत्तर)`. */
+function createNameSource(names: string): string {
+  return `(?:${names})(?: ?/ ?(?:${names})| ?\\((?:${names})\\))?`;
+}
+
+// Hindi keyboards put the visarga, U+0903, where a colon belongs.
+const SEPARATOR = ' ?[:\\u0903.\\-–—=)]{1,3} ?';
+const ANSWER_NAME = createNameSource(
+  '(?:the )?(?:correct|right) (?:answer|ans|option|choice)|answer(?: key)?|ans|(?:सही )?उत्तर(?: है)?|सही विकल्प',
+);
+const EXPLANATION_NAME = createNameSource(
+  'explanations?|expl?|rationale|solution|sol|व्याख्या|स्पष्टीकरण',
+);
 const BARE_LABEL = `(?=[([]?(?:${LETTER_SOURCE}|\\d{1,3})(?:[)\\].:]|$))`;
 
 const FIELD_PATTERNS: [FieldKind, RegExp][] = [
   [
     'answer',
     new RegExp(
-      `^(?:✅ ?)?(?:(?:${ANSWER_NAME}|correct|key)(?: is)?(?:${SEPARATOR}| ${BARE_LABEL}|(?=\\())|(?:${ANSWER_NAME})(?: is |$))`,
+      `^(?:[✅✓✔☑]\\ufe0f? ?)?(?:(?:${ANSWER_NAME}|correct|key|उ(?=\\. ?\\())(?: is)?(?:${SEPARATOR}| ${BARE_LABEL}|(?=\\())|(?:${ANSWER_NAME})(?: is |$))`,
       'i',
     ),
   ],

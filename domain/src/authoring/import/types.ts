@@ -12,7 +12,7 @@ export interface ParsedQuestion {
   marks: number | null;
 }
 
-export const KEY_ERROR_CODES = [
+const KEY_ERROR_CODES = [
   'key_missing',
   'key_unknown',
   'key_ambiguous',
@@ -20,6 +20,10 @@ export const KEY_ERROR_CODES = [
   'multiple_answers',
 ] as const;
 export type KeyErrorCode = (typeof KEY_ERROR_CODES)[number];
+
+export function isKeyErrorCode(code: string | null | undefined): boolean {
+  return KEY_ERROR_CODES.some(keyCode => keyCode === code);
+}
 
 export type EntryErrorCode =
   | KeyErrorCode
@@ -30,6 +34,7 @@ export type EntryErrorCode =
   | 'option_empty'
   | 'options_out_of_order'
   | 'marks_invalid'
+  | 'cell_corrupted'
   | 'extra_columns'
   | 'missing_columns'
   | 'quotes_unbalanced';

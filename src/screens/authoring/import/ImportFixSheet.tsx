@@ -1,10 +1,10 @@
-import { listQuestionProblems, type DraftQuestion } from '@lamplight/domain';
+import { isKeyErrorCode, listQuestionProblems, type DraftQuestion } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Sheet, Text } from '../../../components';
 import { QuestionForm } from '../question/QuestionForm';
 import { useProblemText } from '../useProblemText';
-import { isKeyProblem, type ImportItem } from './importItems';
+import { type ImportItem } from './importItems';
 
 const MAX_SOURCE_LENGTH = 2000;
 
@@ -26,7 +26,7 @@ export function ImportFixSheet({
 }: ImportFixSheetProps): ReactNode {
   const { t } = useTranslation();
   const getProblemText = useProblemText();
-  const canConfirm = listQuestionProblems(item.question).every(isKeyProblem);
+  const canConfirm = listQuestionProblems(item.question).every(isKeyErrorCode);
 
   return (
     <Sheet

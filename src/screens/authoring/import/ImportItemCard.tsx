@@ -1,10 +1,11 @@
+import { isKeyErrorCode } from '@lamplight/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Row, Text } from '../../../components';
 import { OptionList } from '../../../components/questions';
 import { QuestionSummary } from '../QuestionSummary';
-import { findItemProblem, isKeyProblem, type ImportItem } from './importItems';
+import { findItemProblem, type ImportItem } from './importItems';
 
 interface ImportItemCardProps {
   item: ImportItem;
@@ -36,7 +37,7 @@ export function ImportItemCard({
       <QuestionSummary
         question={item.question}
         problemCode={problemCode}
-        isExpanded={isKeyProblem(problemCode)}
+        isExpanded={isKeyErrorCode(problemCode)}
       />
     </>
   );
@@ -48,11 +49,11 @@ export function ImportItemCard({
       </Card>
     );
   }
-  const editLabel = t(isKeyProblem(problemCode) ? 'common.edit' : 'authoring.import.fix');
+  const editLabel = t(isKeyErrorCode(problemCode) ? 'common.edit' : 'authoring.import.fix');
   return (
     <Card gap="sm">
       {summary}
-      {isKeyProblem(problemCode) && (
+      {isKeyErrorCode(problemCode) && (
         <OptionList options={item.question.options} onSelect={onChooseKey} />
       )}
       <Row gap="lg" justify="flex-end">
@@ -63,7 +64,7 @@ export function ImportItemCard({
           onPress={onRemove}
         />
         <Button
-          variant={isKeyProblem(problemCode) ? 'secondary' : 'strong'}
+          variant={isKeyErrorCode(problemCode) ? 'secondary' : 'strong'}
           isCompact
           icon={Pencil}
           label={editLabel}

@@ -1,5 +1,5 @@
 import {
-  KEY_ERROR_CODES,
+  isKeyErrorCode,
   listQuestionProblems,
   toDraftQuestion,
   type DraftQuestion,
@@ -21,26 +21,22 @@ export interface ImportItem extends Pick<ImportEntry, 'lineNumber' | 'sourceText
 
 export type ItemProblemCode = EntryErrorCode | QuestionProblemCode;
 
-export function isKeyProblem(code: ItemProblemCode | null | undefined): boolean {
-  return KEY_ERROR_CODES.some(keyCode => keyCode === code);
-}
-
 /** A problem with the key comes last: it is the only kind that can be left for the key grid. */
 export function findItemProblem({
   question,
   errorCode,
 }: Pick<ImportItem, 'question' | 'errorCode'>): ItemProblemCode | undefined {
-  const isKeyChosen = isKeyProblem(errorCode) && question.correctIndex !== null;
+  const isKeyChosen = isKeyErrorCode(errorCode) && question.correctIndex !== null;
   const codes = [
     ...(errorCode === null || isKeyChosen ? [] : [errorCode]),
     ...listQuestionProblems(question),
   ];
-  return codes.find(code => !isKeyProblem(code)) ?? codes[0];
+  return codes.find(code => !isKeyErrorCode(code)) ?? codes[0];
 }
 
 export function isBlockingItem(item: ImportItem): boolean {
   const problemCode = findItemProblem(item);
-  return problemCode !== undefined && !isKeyProblem(problemCode);
+  return problemCode !== undefined && !isKeyErrorCode(problemCode);
 }
 
 export function createImportItem(entry: ImportEntry): ImportItem {
