@@ -44,7 +44,7 @@ export const REPORT = {
   },
 };
 
-const QUESTIONS = ['q1', 'q2'].map(id => ({
+export const QUESTIONS = ['q1', 'q2'].map(id => ({
   id,
   text: `Text of ${id}`,
   imageUrl: null,
@@ -53,7 +53,7 @@ const QUESTIONS = ['q1', 'q2'].map(id => ({
   subject: null,
 }));
 const KEY = { correctIndexes: [0], isBonus: false, explanation: 'Because.' };
-const ANSWER_KEY = {
+export const ANSWER_KEY = {
   keyVersion: 1,
   keys: { q1: KEY, q2: KEY },
   statistics: {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { MINUTE_MS } from '../time';
-import { formatResultsCsv } from './resultsCsv';
+import { formatResultsCsv, getResultsFileName } from './resultsCsv';
 
 const ATTEMPT = {
   status: 'submitted',
@@ -74,4 +74,9 @@ test('leaves the figures of an absent student empty', () => {
     rank: null,
     score: null,
   });
+});
+
+it('keeps the file name of a long Hindi title within 255 bytes', () => {
+  const fileName = getResultsFileName({ title: 'क'.repeat(120), batchName: 'ख'.repeat(120) });
+  expect(new TextEncoder().encode(fileName).length).toBeLessThanOrEqual(255);
 });

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../time';
 import { roundScore } from './marks';
 import { calculateAccuracy } from './scoring';
 import type { StudentResult } from './studentResults';
-import type { AttemptStatus } from './types';
+import type { AttemptStatus, Test } from './types';
 
 export const RESULT_COLUMNS = [
   'rank',
@@ -33,6 +33,19 @@ type Cell = string | number | null;
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's default pattern misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** A file name holds 255 bytes, and a character takes up to four. */
+const MAX_FILE_NAME_PART_LENGTH = 30;
+
+/** Names the batch, since one paper can be set for several. */
+export function getResultsFileName({
+  title,
+  batchName,
+}: Pick<Test, 'title' | 'batchName'>): string {
+  const parts = [title, batchName].map(part =>
+    [...part].slice(0, MAX_FILE_NAME_PART_LENGTH).join(''),
+  );
+  return `${parts.join(' - ')}.csv`;
+}
 
 function createCells(
   { studentName, attempt }: StudentResult,

@@ -12,10 +12,10 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useProfile } from '../../hooks/useUserScope';
 import { confirmAction } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
-import { CopyForm } from './actions/CopyForm';
+import { CopySheet } from './actions/CopySheet';
 import { ExtendForm } from './actions/ExtendForm';
 
-/** The menu of a published test, for the header of its report. */
+/** The menu in a report's header, until the test is ranked. */
 export function TestActions({ test }: { test: Test }): ReactNode {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
@@ -37,11 +37,6 @@ export function TestActions({ test }: { test: Test }): ReactNode {
       showToast(t('authoring.actions.withdrawn'));
     }
   });
-
-  function openCopy(draftId: string): void {
-    closeSheet();
-    navigation.navigate('TestEditor', { draftId, tab: 'settings' });
-  }
 
   const actions: (SheetAction | false)[] = [
     isUnclosed && {
@@ -86,13 +81,7 @@ export function TestActions({ test }: { test: Test }): ReactNode {
       >
         <ExtendForm test={test} onDone={closeSheet} />
       </Sheet>
-      <Sheet
-        isVisible={openSheet === 'copy'}
-        onClose={closeSheet}
-        title={t('authoring.actions.copy')}
-      >
-        <CopyForm test={test} onCopied={openCopy} />
-      </Sheet>
+      <CopySheet test={test} isVisible={openSheet === 'copy'} onClose={closeSheet} />
     </>
   );
 }

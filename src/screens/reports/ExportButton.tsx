@@ -1,4 +1,4 @@
-import { formatResultsCsv, type Test } from '@lamplight/domain';
+import { formatResultsCsv, getResultsFileName, type Test } from '@lamplight/domain';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +18,14 @@ export function ExportButton({ test }: { test: Test }): ReactNode {
       getColumnLabel: column => t(`reports.export.columns.${column}`),
       getStatusLabel: status => t(`reports.statuses.${status}`),
     });
-    await shareSheet.shareFile({ name: `${test.title}.csv`, mimeType: 'text/csv', text });
+    await shareSheet.shareFile({ name: getResultsFileName(test), mimeType: 'text/csv', text });
   });
 
   return (
     <IconButton
       icon={Share2}
       accessibilityLabel={t('reports.export.action')}
-      isDisabled={exportResults.isPending}
+      isDisabled={exportResults.isPending || test.status !== 'ranked'}
       onPress={exportResults.run}
     />
   );

@@ -7,10 +7,12 @@ import {
   type Test,
   type TestReport,
 } from '@lamplight/domain';
+import Copy from 'lucide-react-native/icons/copy';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Card,
   EmptyState,
   Notice,
@@ -22,6 +24,7 @@ import {
 } from '../../components';
 import type { LoadState } from '../../hooks/loadState';
 import { radii } from '../../theme';
+import { CopySheet } from '../authoring/actions/CopySheet';
 import { DistributionChart } from './DistributionChart';
 import { DoubtfulKeyCard } from './DoubtfulKeyCard';
 import { formatOptionalScore, getPercentageColor } from './format';
@@ -73,13 +76,13 @@ function SubjectAverages({ averages }: { averages: SubjectAverage[] }): ReactNod
   );
 }
 
-function Findings({
-  report,
-  questions,
-}: {
+interface FindingsProps {
   report: TestReport;
   questions: QuestionReport[];
-}): ReactNode {
+  onCopy: () => void;
+}
+
+function Findings({ report, questions, onCopy }: FindingsProps): ReactNode {
   const { t } = useTranslation();
   const { id: testId, attemptCount, absentCount, averageScore, highestScore } = report;
   if (averageScore === null) {
@@ -88,6 +91,7 @@ function Findings({
         icon={UserX}
         title={t('reports.overview.noAttempts.title')}
         message={t('reports.overview.noAttempts.message')}
+        action={{ label: t('reports.overview.noAttempts.action'), icon: Copy, onPress: onCopy }}
       />
     );
   }
@@ -132,15 +136,28 @@ interface RankedOverviewProps {
 
 export function RankedOverview({ test, analysis }: RankedOverviewProps): ReactNode {
   const { t } = useTranslation();
+  const [isCopying, setIsCopying] = useState(false);
+  const openCopySheet = (): void => setIsCopying(true);
   return (
     <ScrollContent>
       {test.status === 'closed' && <Notice message={t('reports.overview.regrading')} />}
       <StateView state={analysis} skeleton={<OverviewSkeleton />}>
         {({ report, questions }) =>
-          report ? <Findings report={report} questions={questions} /> : <OverviewSkeleton />
+          report ? (
+            <Findings report={report} questions={questions} onCopy={openCopySheet} />
+          ) : (
+            <OverviewSkeleton />
+          )
         }
       </StateView>
       <TestDetails test={test} />
+      <Button
+        variant="secondary"
+        icon={Copy}
+        label={t('authoring.actions.copy')}
+        onPress={openCopySheet}
+      />
+      <CopySheet test={test} isVisible={isCopying} onClose={() => setIsCopying(false)} />
     </ScrollContent>
   );
 }

@@ -1,7 +1,7 @@
 import { AppError } from '@lamplight/domain';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
-import { createReportServices } from '../../../tests/support/reportFixtures';
+import { ANSWER_KEY, createReportServices } from '../../../tests/support/reportFixtures';
 import { RegradeScreen } from './RegradeScreen';
 
 const TARGET = { testId: 'mock', questionId: 'q2' };
@@ -18,12 +18,26 @@ async function renderRegrade(regradeQuestion = jest.fn(async () => undefined)) {
   const handlers = { previewRegrade: async () => PREVIEW, regradeQuestion };
   const callFunction = (name, input) => handlers[name]?.(input) ?? new Promise(() => undefined);
   const navigation = { goBack: jest.fn() };
+  const services = { ...createReportServices(), callFunction };
+  let keyObserver;
+  services.tests.subscribeToAnswerKey = () => observer => {
+    keyObserver = observer;
+    observer.onData(ANSWER_KEY);
+    return () => undefined;
+  };
+  const changeStoredKey = fields =>
+    act(() =>
+      keyObserver.onData({
+        ...ANSWER_KEY,
+        keys: { ...ANSWER_KEY.keys, q2: { ...ANSWER_KEY.keys.q2, ...fields } },
+      }),
+    );
   await renderWithServices(<RegradeScreen route={{ params: TARGET }} navigation={navigation} />, {
     profile: { role: 'teacher' },
-    services: { ...createReportServices(), callFunction },
+    services,
   });
   await screen.findByText('Text of q2');
-  return { regradeQuestion, navigation };
+  return { regradeQuestion, navigation, changeStoredKey };
 }
 
 const getOption = letter => screen.getByRole('checkbox', { name: new RegExp(`^${letter}\\.`) });
@@ -94,6 +108,16 @@ it('saves a new explanation without a preview', async () => {
   await pressButton('Save explanation');
 
   await expectRegrade(regradeQuestion, { explanation: 'A clearer reason.' });
+});
+
+it("keeps a colleague's regrade when it saves an explanation", async () => {
+  const { regradeQuestion, changeStoredKey } = await renderRegrade();
+  fireEvent.changeText(screen.getByLabelText('Explanation'), 'A clearer reason.');
+  changeStoredKey({ correctIndexes: [2] });
+
+  await pressButton('Save explanation');
+
+  await expectRegrade(regradeQuestion, { correctIndexes: [2], explanation: 'A clearer reason.' });
 });
 
 it('reports a failed regrade and keeps the preview', async () => {

@@ -1,12 +1,28 @@
 import { formatScore, MINUTE_MS, type StudentResult, type Test } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Avatar, ListRow, Row, Text } from '../../components';
+import { Avatar, Circle, ListRow, Text } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 
 const AVATAR_SIZE = 36;
+const LAST_HIGHLIGHTED_RANK = 3;
+
+function RankCircle({ rank }: { rank: number }): ReactNode {
+  const isHighlighted = rank <= LAST_HIGHLIGHTED_RANK;
+  return (
+    <Circle size={AVATAR_SIZE} color={isHighlighted ? 'primary' : 'fill'}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={isHighlighted ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={1.1}
+      >
+        {rank}
+      </Text>
+    </Circle>
+  );
+}
 
 export function StudentRow({ test, result }: { test: Test; result: StudentResult }): ReactNode {
   const { t } = useTranslation();
@@ -37,16 +53,7 @@ export function StudentRow({ test, result }: { test: Test; result: StudentResult
   const subtitle = `${t('reports.students.counts', { correctCount, wrongCount })} · ${timeText}`;
   return (
     <ListRow
-      leading={
-        <Row>
-          {rank !== null && (
-            <Text variant="label" align="center" style={styles.rank}>
-              {rank}
-            </Text>
-          )}
-          {avatar}
-        </Row>
-      }
+      leading={rank === null ? avatar : <RankCircle rank={rank} />}
       title={studentName}
       subtitle={subtitle}
       trailing={<Text variant="subheading">{formatScore(score)}</Text>}
@@ -62,5 +69,3 @@ export function StudentRow({ test, result }: { test: Test; result: StudentResult
     />
   );
 }
-
-const styles = StyleSheet.create({ rank: { minWidth: 20 } });

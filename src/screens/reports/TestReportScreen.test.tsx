@@ -86,6 +86,14 @@ describe('overview', () => {
     expect(await screen.findByText(/^Regrading now/)).toBeOnTheScreen();
   });
 
+  it('offers to copy a ranked test', async () => {
+    await renderReport();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Copy to a batch' }));
+
+    expect(await screen.findByRole('button', { name: 'Create copy' })).toBeOnTheScreen();
+  });
+
   it('says that nobody took the test', async () => {
     const report = { ...REPORT, attemptCount: 0, averageScore: null };
     await renderReport(createReportServices(RANKED_TEST, report));
@@ -150,7 +158,7 @@ it('shares the results as a CSV file', async () => {
 
   await waitFor(() =>
     expect(shareFile).toHaveBeenCalledWith({
-      name: 'Mock 8.csv',
+      name: 'Mock 8 - NORCET Morning.csv',
       mimeType: 'text/csv',
       text: expect.stringContaining('2,Asha Verma,Submitted,-2,8'),
     }),

@@ -45,12 +45,8 @@ export function TestReportScreen({ route }: ScreenProps<'TestReport'>): ReactNod
         title={test?.title ?? t('reports.title')}
         subtitle={test?.batchName}
         actions={
-          test && (
-            <>
-              {test.status === 'ranked' && <ExportButton test={test} />}
-              <TestActions test={test} />
-            </>
-          )
+          test &&
+          (test.rankedAt === null ? <TestActions test={test} /> : <ExportButton test={test} />)
         }
       />
       <PillGroup

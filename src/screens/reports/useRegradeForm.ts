@@ -60,13 +60,24 @@ export function useRegradeForm(
   const [isBonus, explanation] = useWatch({ control, name: ['isBonus', 'explanation'] });
   const correctIndexes = options.field.value;
   const affectsScores = !isSameGradingKey(initialKey, { correctIndexes, isBonus });
-  const hasChanges = affectsScores || explanation !== initialKey.explanation;
+  const hasNewExplanation = explanation !== initialKey.explanation;
+  const hasChanges = affectsScores || hasNewExplanation;
   const releaseGuard = useDiscardGuard(hasChanges);
   const target = { testId, questionId: question.id };
 
+  /** A colleague can change the stored key meanwhile. Only what this form changed replaces it. */
+  function mergeIntoStoredKey(formKey: QuestionKey): QuestionKey {
+    const gradingKey = affectsScores ? formKey : question;
+    return {
+      correctIndexes: gradingKey.correctIndexes,
+      isBonus: gradingKey.isBonus,
+      explanation: hasNewExplanation ? formKey.explanation : question.explanation,
+    };
+  }
+
   const requestPreview = useAction(async (key: QuestionKey) => {
     const preview = await callFunction('previewRegrade', { ...target, ...key });
-    setProposal({ previousKey: initialKey, key, preview });
+    setProposal({ previousKey: question, key, preview });
     setIsPreviewVisible(true);
   });
   const saveKey = useAction(async (key: QuestionKey) => {
@@ -94,7 +105,9 @@ export function useRegradeForm(
       setValue('isBonus', nextIsBonus);
       options.field.onChange(initialKey.correctIndexes);
     },
-    submitForm: handleSubmit(affectsScores ? requestPreview.run : saveKey.run),
+    submitForm: handleSubmit(formKey =>
+      (affectsScores ? requestPreview : saveKey).run(mergeIntoStoredKey(formKey)),
+    ),
     isSubmitting: requestPreview.isPending || saveKey.isPending,
     proposal,
     isPreviewVisible,

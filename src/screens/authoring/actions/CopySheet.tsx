@@ -1,10 +1,19 @@
 import type { Test } from '@lamplight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceRow, ErrorNotice, RowGroup, StateView, Text } from '../../../components';
+import {
+  Button,
+  ChoiceRow,
+  ErrorNotice,
+  RowGroup,
+  Sheet,
+  StateView,
+  Text,
+} from '../../../components';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useAppScope';
 import { useBatches } from '../../../hooks/useBatches';
+import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useProfile } from '../../../hooks/useUserScope';
 
 interface CopyFormProps {
@@ -12,7 +21,7 @@ interface CopyFormProps {
   onCopied: (draftId: string) => void;
 }
 
-export function CopyForm({ test, onCopied }: CopyFormProps): ReactNode {
+function CopyForm({ test, onCopied }: CopyFormProps): ReactNode {
   const { t } = useTranslation();
   const { callFunction } = useServices();
   const { batchIds } = useProfile();
@@ -53,5 +62,27 @@ export function CopyForm({ test, onCopied }: CopyFormProps): ReactNode {
         onPress={copy.run}
       />
     </>
+  );
+}
+
+interface CopySheetProps {
+  test: Test;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function CopySheet({ test, isVisible, onClose }: CopySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useMainNavigation();
+
+  function openCopy(draftId: string): void {
+    onClose();
+    navigate('TestEditor', { draftId, tab: 'settings' });
+  }
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('authoring.actions.copy')}>
+      <CopyForm test={test} onCopied={openCopy} />
+    </Sheet>
   );
 }
