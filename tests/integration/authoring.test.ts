@@ -136,6 +136,49 @@ describe('publishTest', () => {
   });
 });
 
+describe('publishTest with otherBatchIds', () => {
+  const publishTo = otherBatchIds =>
+    backend.invokeAs(teacher, 'publishTest', { draftId: testId, content, otherBatchIds });
+  const listTests = async () => (await backend.firestore.collection('tests').get()).docs;
+  let otherBatch;
+
+  beforeEach(async () => {
+    otherBatch = await backend.createBatch({ name: 'Evening', teachers: [teacher] });
+  });
+
+  it('gives the other batch a test that its students can start', async () => {
+    const otherStudent = await backend.createStudent(otherBatch);
+    await publishTo([otherBatch.id]);
+    const copy = (await listTests()).find(test => test.get('batchName') === 'Evening');
+
+    const { attempt } = await backend.invokeAs(otherStudent, 'startAttempt', {
+      testId: copy.id,
+      deviceId: 'phone',
+    });
+
+    expect(attempt).toMatchObject({ batchId: otherBatch.id, questionCount: 3 });
+  });
+
+  it('notifies each batch', async () => {
+    await publishTo([otherBatch.id]);
+    const events = await listNotificationEvents();
+    expect(events.flatMap(event => event.audience.batchIds).sort()).toEqual(
+      [batch.id, otherBatch.id].sort(),
+    );
+  });
+
+  it('creates one test for each batch when the request is repeated', async () => {
+    await publishTo([otherBatch.id]);
+    await publishTo([otherBatch.id]);
+    expect(await listTests()).toHaveLength(2);
+  });
+
+  it('publishes nothing when the caller does not teach one of the batches', async () => {
+    await expectErrorCode(publishTo([(await backend.createBatch()).id]), 'permission_denied');
+    expect(await listTests()).toEqual([]);
+  });
+});
+
 describe('withdrawTest', () => {
   const withdraw = (caller = teacher) => backend.invokeAs(caller, 'withdrawTest', { testId });
   beforeEach(() => publish());

@@ -74,6 +74,14 @@ export function createDraftContent(batchId: string | null, currentTime: number):
   };
 }
 
+/** The office can take a teacher off a batch while a draft still names it. */
+export function clearUnknownBatch(
+  content: DraftContent,
+  batchIds: readonly string[],
+): DraftContent {
+  return batchIds.some(id => id === content.batchId) ? content : { ...content, batchId: null };
+}
+
 /** Takes the subject, the marks and the number of options from `previousQuestion`. */
 export function createDraftQuestion(id: string, previousQuestion?: DraftQuestion): DraftQuestion {
   return {

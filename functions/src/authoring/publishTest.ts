@@ -80,24 +80,55 @@ async function assertRepeatedRequest(
   }
 }
 
+function writeTest(
+  context: CallerContext,
+  transaction: Transaction,
+  testId: string,
+  test: Stored<Test>,
+  { questions, keys }: PublishedPaper,
+): void {
+  const { firestore } = context;
+  const { batchId, title, opensAt } = test;
+  const testQuestions: Stored<TestQuestions> = { batchId, questions };
+  const answerKey: Stored<AnswerKey> = { batchId, keyVersion: 1, keys, statistics: null };
+  transaction.create(firestore.doc(`tests/${testId}`), test);
+  transaction.create(firestore.doc(`testQuestions/${testId}`), testQuestions);
+  transaction.create(firestore.doc(`answerKeys/${testId}`), answerKey);
+  enqueueNotification(context, transaction, {
+    id: `test_published_${testId}_${batchId}_${opensAt}`,
+    audience: { type: 'batch_students', batchIds: [batchId] },
+    content: { kind: 'test_published', refId: testId, title, eventAt: opensAt },
+  });
+}
+
+async function getCallerBatch(
+  { firestore, caller }: CallerContext,
+  batchId: string,
+): Promise<Batch> {
+  assertBatchMember(caller, batchId);
+  return getDocument<Batch>(firestore.doc(`batches/${batchId}`));
+}
+
 export const publishTest: CallableHandler<'publishTest'> = async (
   context,
-  { draftId, content },
+  { draftId, content, otherBatchIds = [] },
 ) => {
-  const { firestore, caller, getCurrentTime } = context;
+  const { firestore, getCurrentTime } = context;
   const currentTime = getCurrentTime();
   assertPublishable(content, currentTime);
-  const { batchId } = content;
-  assertBatchMember(caller, batchId);
 
-  const batch = await getDocument<Batch>(firestore.doc(`batches/${batchId}`));
+  const batch = await getCallerBatch(context, content.batchId);
+  const otherBatches = await Promise.all(
+    [...new Set(otherBatchIds)]
+      .filter(batchId => batchId !== batch.id)
+      .map(batchId => getCallerBatch(context, batchId)),
+  );
   const paper = toPublishedPaper(content.questions);
-  const testReference = firestore.doc(`tests/${draftId}`);
   const draftReference = firestore.doc(`testDrafts/${draftId}`);
 
   await firestore.runTransaction(async transaction => {
     const [storedTest, draft] = await Promise.all([
-      findDocument<Test>(testReference, transaction),
+      findDocument<Test>(firestore.doc(`tests/${draftId}`), transaction),
       findDocument<TestDraft>(draftReference, transaction),
     ]);
     const test = buildTest(context, batch, content, paper, storedTest?.publishedAt ?? currentTime);
@@ -109,22 +140,12 @@ export const publishTest: CallableHandler<'publishTest'> = async (
       assertAuthor(context, draft);
     }
 
-    const testQuestions: Stored<TestQuestions> = { batchId, questions: paper.questions };
-    const answerKey: Stored<AnswerKey> = {
-      batchId,
-      keyVersion: 1,
-      keys: paper.keys,
-      statistics: null,
-    };
-    transaction.create(testReference, test);
-    transaction.create(firestore.doc(`testQuestions/${draftId}`), testQuestions);
-    transaction.create(firestore.doc(`answerKeys/${draftId}`), answerKey);
+    writeTest(context, transaction, draftId, test, paper);
+    for (const { id: batchId, name: batchName } of otherBatches) {
+      const testId = firestore.collection('tests').doc().id;
+      writeTest(context, transaction, testId, { ...test, batchId, batchName }, paper);
+    }
     transaction.delete(draftReference);
-    enqueueNotification(context, transaction, {
-      id: `test_published_${draftId}_${batchId}_${test.opensAt}`,
-      audience: { type: 'batch_students', batchIds: [batchId] },
-      content: { kind: 'test_published', refId: draftId, title: test.title, eventAt: test.opensAt },
-    });
   });
   return { testId: draftId };
 };

@@ -1,25 +1,22 @@
 import {
   AppError,
-  type AnswerKey,
+  getTestAvailability,
   type DraftContent,
   type PublishedPaper,
   type Test,
   type TestDraft,
-  type TestQuestions,
 } from '@lamplight/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { getDocument, type Stored } from '../common/documents';
+import type { Stored } from '../common/documents';
 import type { CallerContext } from '../common/types';
+import { getPaperDocuments } from '../tests/paper';
 
 export async function getPublishedPaper(
   firestore: Firestore,
   testId: string,
   transaction?: Transaction,
 ): Promise<PublishedPaper> {
-  const [{ questions }, { keys }] = await Promise.all([
-    getDocument<TestQuestions>(firestore.doc(`testQuestions/${testId}`), transaction),
-    getDocument<AnswerKey>(firestore.doc(`answerKeys/${testId}`), transaction),
-  ]);
+  const [{ questions }, { keys }] = await getPaperDocuments(firestore, testId, transaction);
   return { questions, keys };
 }
 
@@ -49,11 +46,11 @@ export function assertAuthor(
   }
 }
 
-export function assertNotClosed({ id, status, closesAt }: Test, currentTime: number): void {
-  if (status !== 'published' || currentTime >= closesAt) {
+export function assertNotClosed(test: Test, currentTime: number): void {
+  if (getTestAvailability(test, currentTime) === 'closed') {
     throw new AppError(
       'test_already_closed',
-      `test ${id} closed at ${closesAt}, now ${currentTime}`,
+      `test ${test.id} closed at ${test.closesAt}, now ${currentTime}`,
     );
   }
 }

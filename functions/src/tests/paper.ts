@@ -13,14 +13,22 @@ export interface Paper {
   answerKey: AnswerKey;
 }
 
+export function getPaperDocuments(
+  firestore: Firestore,
+  testId: string,
+  transaction?: Transaction,
+): Promise<[TestQuestions, AnswerKey]> {
+  return Promise.all([
+    getDocument<TestQuestions>(firestore.doc(`testQuestions/${testId}`), transaction),
+    getDocument<AnswerKey>(firestore.doc(`answerKeys/${testId}`), transaction),
+  ]);
+}
+
 export async function getPaper(
   firestore: Firestore,
   testId: string,
   transaction?: Transaction,
 ): Promise<Paper> {
-  const [{ questions }, answerKey] = await Promise.all([
-    getDocument<TestQuestions>(firestore.doc(`testQuestions/${testId}`), transaction),
-    getDocument<AnswerKey>(firestore.doc(`answerKeys/${testId}`), transaction),
-  ]);
+  const [{ questions }, answerKey] = await getPaperDocuments(firestore, testId, transaction);
   return { questions: attachKeys(questions, answerKey.keys), answerKey };
 }

@@ -1,4 +1,5 @@
 import { AppError, HOUR_MS } from '@lamplight/domain';
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildDraft,
@@ -7,6 +8,7 @@ import {
   formatPaper,
 } from '../../../tests/support/draftFactory';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
+import { createMemoryStorage } from '../../../tests/support/testServices';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { createConstantSubscription } from '../../services/subscription';
 import { createDraftStore } from '../../store/drafts/draftStore';
@@ -23,7 +25,14 @@ const PROFILE = { id: 'meera', role: 'teacher', batchIds: ['batch'] };
 jest.useFakeTimers();
 
 function RoutedScreen({ component: Component, params }) {
-  return <Component route={{ params }} navigation={useMainNavigation()} />;
+  const navigation = useMainNavigation();
+  // The test's navigator has no other screen to go to.
+  const mockNavigation = { ...navigation, navigate: jest.fn(), goBack: jest.fn() };
+  return (
+    <NavigationContext value={mockNavigation}>
+      <Component route={{ params }} navigation={mockNavigation} />
+    </NavigationContext>
+  );
 }
 
 async function renderDraftScreen(component, fields = {}, services = {}) {
@@ -42,7 +51,7 @@ async function renderDraftScreen(component, fields = {}, services = {}) {
   );
   const { store, receiveDraft } = scope.getInstance(createDraftStore);
   act(() => receiveDraft('draft', draft));
-  return { getContent: () => store.getState().draft.content };
+  return { scope, getContent: () => store.getState().draft.content };
 }
 
 function press(name, role = 'button') {
@@ -86,6 +95,29 @@ describe('the editor', () => {
     ).toBeOnTheScreen();
   });
 
+  it('asks for a batch when the teacher no longer teaches the chosen one', async () => {
+    await renderDraftScreen(TestEditorScreen, { batchId: 'former' });
+    press('Publish');
+    expect(screen.getByRole('button', { name: 'Choose a batch., Settings' })).toBeOnTheScreen();
+  });
+
+  it('gives a duplicated question the image that is still uploading', async () => {
+    const { scope, getContent } = await renderDraftScreen(TestEditorScreen);
+    const { store, setPendingImage } = scope.getInstance(createDraftStore);
+    const image = { file: { path: 'ecg.jpg' }, errorCode: null };
+    act(() => setPendingImage('draft', getContent().questions[0].id, image));
+    press('Actions for question 1');
+    press('Duplicate');
+    expect(store.getState().draft.pendingImages[getContent().questions[1].id]).toEqual(image);
+  });
+
+  it('adds one blank question for a double tap', async () => {
+    const { getContent } = await renderDraftScreen(TestEditorScreen);
+    press('Write a question');
+    press('Write a question');
+    expect(getContent().questions).toHaveLength(4);
+  });
+
   it('shows why publishing failed', async () => {
     const callFunction = () => Promise.reject(new AppError('timeout', 'no response'));
     await renderDraftScreen(TestEditorScreen, {}, { callFunction });
@@ -127,10 +159,11 @@ describe('the question form', () => {
 });
 
 describe('the import', () => {
-  async function checkText(text, fields = {}) {
-    await renderDraftScreen(ImportScreen, fields);
+  async function checkText(text, fields = {}, services = {}) {
+    const rendered = await renderDraftScreen(ImportScreen, fields, services);
     type('Or paste the paper', text);
     press('Check questions');
+    return rendered;
   }
 
   it('counts the ready questions and those that need attention', async () => {
@@ -147,6 +180,26 @@ describe('the import', () => {
   it('cannot add a misread row before it is fixed', async () => {
     await checkText('Question,A,B,Answer\nWhich?,x, or not,y,A');
     expect(screen.getByRole('button', { name: 'Add 1 question' })).toBeDisabled();
+  });
+
+  it('resumes with its corrections after a restart', async () => {
+    const storage = createMemoryStorage();
+    await checkText('Question,A,B,Answer\nFirst?,x,y,\nSecond?,x,y,', {}, { storage });
+    press('Remove: Line 2');
+    press('B. y', 'radio');
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    screen.unmount();
+
+    await renderDraftScreen(ImportScreen, {}, { storage });
+
+    expect(screen.getByText('1 question ready')).toBeOnTheScreen();
+  });
+
+  it('adds the questions once for a double tap', async () => {
+    const { getContent } = await checkText(formatPaper(buildDraftQuestions(2)), { questions: [] });
+    press('Add 2 questions');
+    press('Add 2 questions');
+    expect(getContent().questions).toHaveLength(2);
   });
 
   it('keeps the text that it refuses', async () => {

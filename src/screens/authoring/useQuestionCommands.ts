@@ -15,7 +15,7 @@ import { showToast } from '../../store/toastStore';
 import { useDraftEditor } from './useDrafts';
 
 interface QuestionCommands {
-  /** Returns the new question's ID, or null when the test is full. */
+  /** Returns the ID of a blank question at the end, or null when the test is full. */
   addQuestion(): string | null;
   duplicateQuestion(question: DraftQuestion): void;
   /** Asks first, unless the question is blank. Resolves to whether it was deleted. */
@@ -30,7 +30,7 @@ export function useQuestionCommands({
 }: LocalDraft): QuestionCommands {
   const { t } = useTranslation();
   const { editQuestions } = useDraftEditor(draftId);
-  const { setPendingImage } = useUserInstance(createDraftStore);
+  const { store, setPendingImage } = useUserInstance(createDraftStore);
   const { questions } = content;
 
   function insertIfRoom(index: number, question: DraftQuestion): string | null {
@@ -49,12 +49,19 @@ export function useQuestionCommands({
   return {
     isBlank,
 
-    addQuestion: () =>
-      insertIfRoom(questions.length, createDraftQuestion(nanoid(), questions.at(-1))),
+    addQuestion() {
+      // Read from the store: the first tap of a double tap covers this screen, which stops rendering.
+      const lastQuestion = store.getState()[draftId]?.content.questions.at(-1);
+      return lastQuestion && isBlank(lastQuestion)
+        ? lastQuestion.id
+        : insertIfRoom(questions.length, createDraftQuestion(nanoid(), lastQuestion));
+    },
 
     duplicateQuestion(question) {
       const index = questions.indexOf(question) + 1;
-      if (insertIfRoom(index, { ...question, id: nanoid() })) {
+      const copyId = insertIfRoom(index, { ...question, id: nanoid() });
+      if (copyId) {
+        setPendingImage(draftId, copyId, pendingImages[question.id] ?? null);
         showToast(t('authoring.editor.duplicated', { number: index + 1 }));
       }
     },

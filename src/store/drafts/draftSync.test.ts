@@ -144,6 +144,18 @@ describe('an image', () => {
     );
   });
 
+  it('reaches a draft that was forked during the upload', async () => {
+    const app = await startApp();
+    let forkId;
+    app.upload.mockImplementationOnce(async () => {
+      forkId = app.forkDraft(app.getDraft());
+      return 'memory://ecg';
+    });
+    app.attachImage();
+    await waitForSave();
+    expect(app.store.getState()[forkId].content.questions[0].imageUrl).toBe('memory://ecg');
+  });
+
   it('stays queued when the upload fails', async () => {
     const app = await startApp();
     app.upload.mockRejectedValue(new AppError('upload_failed', 'refused'));

@@ -34,16 +34,22 @@ export function createDraftSync(scope: UserScope): DraftSync {
     }
   }
 
-  async function uploadImage(draftId: string, questionId: string, file: LocalFile): Promise<void> {
+  /** During an upload, the teacher can remove the image, or duplicate its question or draft. */
+  function listImageUses(file: LocalFile): { draftId: string; questionId: string }[] {
+    return Object.values(store.getState()).flatMap(({ id: draftId, pendingImages }) =>
+      Object.entries(pendingImages)
+        .filter(([, image]) => image.file.path === file.path)
+        .map(([questionId]) => ({ draftId, questionId })),
+    );
+  }
+
+  async function uploadImage(file: LocalFile): Promise<void> {
     const mediaPath = `users/${scope.userId}/questions/${file.path.split('/').pop()}`;
-    // The teacher can replace or remove the image during its upload.
-    const isCurrent = (): boolean =>
-      store.getState()[draftId]?.pendingImages[questionId]?.file === file;
     try {
       const imageUrl = await runWithIdleTimeout(UPLOAD_IDLE_TIMEOUT_MS, resetTimeout =>
         mediaStore.upload(file, mediaPath, resetTimeout),
       );
-      if (isCurrent()) {
+      for (const { draftId, questionId } of listImageUses(file)) {
         editDraft(draftId, content => ({
           ...content,
           questions: updateQuestion(content.questions, questionId, { imageUrl }),
@@ -52,8 +58,8 @@ export function createDraftSync(scope: UserScope): DraftSync {
       }
       await fileStore.remove(file.path);
     } catch (error) {
-      if (isCurrent()) {
-        const errorCode = error instanceof AppError ? error.code : 'upload_failed';
+      const errorCode = error instanceof AppError ? error.code : 'upload_failed';
+      for (const { draftId, questionId } of listImageUses(file)) {
         setPendingImage(draftId, questionId, { file, errorCode });
       }
     }
@@ -74,9 +80,9 @@ export function createDraftSync(scope: UserScope): DraftSync {
       if (draft.saveStatus === 'unsaved') {
         runExclusively(draft.id, () => saveDraft(draft));
       }
-      for (const [questionId, { file, errorCode }] of Object.entries(draft.pendingImages)) {
+      for (const { file, errorCode } of Object.values(draft.pendingImages)) {
         if (errorCode === null) {
-          runExclusively(file.path, () => uploadImage(draft.id, questionId, file));
+          runExclusively(file.path, () => uploadImage(file));
         }
       }
     }

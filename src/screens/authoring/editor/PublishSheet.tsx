@@ -1,17 +1,19 @@
-import { MINUTE_MS } from '@lamplight/domain';
+import { clearUnknownBatch, MINUTE_MS } from '@lamplight/domain';
 import Send from 'lucide-react-native/icons/send';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Sheet } from '../../../components';
-import type { Action } from '../../../hooks/useAction';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { useProfile } from '../../../hooks/useUserScope';
 import type { LocalDraft } from '../../../store/drafts/draftStore';
+import { OtherBatchFields } from './OtherBatchFields';
 import { listProblemGroups, ProblemList, type ProblemGroup } from './ProblemList';
 import { PublishSummary } from './PublishSummary';
+import type { DraftCommands } from './useDraftCommands';
 
 interface PublishSheetProps {
   draft: LocalDraft;
-  publish: Action<LocalDraft>;
+  publish: DraftCommands['publish'];
   onClose: () => void;
   onSelectProblem: (group: ProblemGroup) => void;
 }
@@ -25,7 +27,17 @@ export function PublishSheet({
 }: PublishSheetProps): ReactNode {
   const { t } = useTranslation();
   const currentTime = useServerTime(MINUTE_MS);
-  const groups = useMemo(() => listProblemGroups(draft, currentTime), [draft, currentTime]);
+  const { batchIds } = useProfile();
+  const [otherBatchIds, setOtherBatchIds] = useState<string[]>([]);
+  const { id: draftId, content } = draft;
+  const groups = useMemo(
+    () =>
+      listProblemGroups(
+        { ...draft, content: clearUnknownBatch(draft.content, batchIds) },
+        currentTime,
+      ),
+    [draft, batchIds, currentTime],
+  );
 
   if (groups.length > 0) {
     return (
@@ -49,12 +61,17 @@ export function PublishSheet({
           icon={Send}
           label={t('authoring.publish.confirm')}
           isLoading={publish.isPending}
-          onPress={() => publish.run(draft)}
+          onPress={() => publish.run({ draftId, content, otherBatchIds })}
         />
       }
     >
       <ErrorNotice error={publish.error} />
-      <PublishSummary content={draft.content} />
+      <PublishSummary content={content} currentTime={currentTime} />
+      <OtherBatchFields
+        batchId={content.batchId}
+        selectedIds={otherBatchIds}
+        onChange={setOtherBatchIds}
+      />
     </Sheet>
   );
 }

@@ -16,7 +16,12 @@ import { getLoadedData } from '../../../hooks/loadState';
 import { useBatches } from '../../../hooks/useBatches';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-export function PublishSummary({ content }: { content: DraftContent }): ReactNode {
+interface PublishSummaryProps {
+  content: DraftContent;
+  currentTime: number;
+}
+
+export function PublishSummary({ content, currentTime }: PublishSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatInlineDateTime } = useFormatters();
   const { title, batchId, opensAt, closesAt, negativeMark, questions, sections } = content;
@@ -56,7 +61,7 @@ export function PublishSummary({ content }: { content: DraftContent }): ReactNod
         <ListRow
           icon={CalendarClock}
           title={
-            opensAt === null
+            opensAt === null || opensAt <= currentTime
               ? t('authoring.publish.opensNow')
               : t('authoring.opensAt', { time: formatInlineDateTime(opensAt) })
           }

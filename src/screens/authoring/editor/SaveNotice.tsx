@@ -5,6 +5,7 @@ import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useUserInstance } from '../../../hooks/useUserScope';
 import { createDraftStore, type LocalDraft } from '../../../store/drafts/draftStore';
 import { createDraftSync } from '../../../store/drafts/draftSync';
+import { createImportStore } from '../../../store/drafts/importStore';
 
 /** Renders nothing unless the server has refused the draft. */
 export function SaveNotice({ draft }: { draft: LocalDraft }): ReactNode {
@@ -12,6 +13,13 @@ export function SaveNotice({ draft }: { draft: LocalDraft }): ReactNode {
   const navigation = useMainNavigation();
   const { forkDraft } = useUserInstance(createDraftStore);
   const { retryFailures } = useUserInstance(createDraftSync);
+  const { moveImport } = useUserInstance(createImportStore);
+
+  function keepAsSeparateDraft(): void {
+    const draftId = forkDraft(draft);
+    moveImport(draft.id, draftId);
+    navigation.setParams({ draftId });
+  }
 
   if (draft.saveStatus === 'conflict') {
     return (
@@ -20,7 +28,7 @@ export function SaveNotice({ draft }: { draft: LocalDraft }): ReactNode {
         message={t('authoring.save.conflict')}
         action={{
           label: t('authoring.save.keepBoth'),
-          onPress: () => navigation.setParams({ draftId: forkDraft(draft) }),
+          onPress: keepAsSeparateDraft,
         }}
       />
     );

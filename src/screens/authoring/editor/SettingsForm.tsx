@@ -1,5 +1,6 @@
 import {
   applyPreset,
+  clearUnknownBatch,
   EXAM_PRESETS,
   findMatchingPreset,
   listSettingsProblems,
@@ -48,8 +49,9 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
   const { t } = useTranslation();
   const editor = useDraftEditor(draft.id);
   const currentTime = useServerTime(MINUTE_MS);
-  const batches = getLoadedData(useBatches(useProfile().batchIds));
-  const { content } = draft;
+  const { batchIds } = useProfile();
+  const batches = getLoadedData(useBatches(batchIds));
+  const content = clearUnknownBatch(draft.content, batchIds);
   const hasSections = content.sections.length > 0;
   const matchingPreset = findMatchingPreset(content);
   const getError = useFieldErrors(

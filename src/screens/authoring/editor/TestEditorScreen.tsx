@@ -9,6 +9,7 @@ import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import type { ScreenProps } from '../../../navigation/types';
 import type { LocalDraft } from '../../../store/drafts/draftStore';
 import { DraftPlaceholder } from '../DraftFrame';
+import { PendingImportNotice } from '../import/PendingImportNotice';
 import { useOpenDraft } from '../useDrafts';
 import { useQuestionCommands } from '../useQuestionCommands';
 import { useSaveStatusText } from '../useSaveStatusText';
@@ -91,6 +92,7 @@ function TestEditor({ draft, initialTab, publish, discard }: TestEditorProps): R
             onChange={setTab}
           />
           <SaveNotice draft={draft} />
+          <PendingImportNotice draftId={draftId} />
         </>
       }
       footer={

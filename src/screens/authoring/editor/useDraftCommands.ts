@@ -1,3 +1,4 @@
+import type { CallableRequest } from '@lamplight/domain';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useAppScope';
@@ -5,10 +6,11 @@ import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useUserInstance } from '../../../hooks/useUserScope';
 import { confirmAction } from '../../../store/dialogStore';
 import { createDraftStore, type LocalDraft } from '../../../store/drafts/draftStore';
+import { createImportStore } from '../../../store/drafts/importStore';
 import { showToast } from '../../../store/toastStore';
 
 export interface DraftCommands {
-  publish: Action<LocalDraft>;
+  publish: Action<CallableRequest<'publishTest'>>;
   discard: Action<LocalDraft>;
 }
 
@@ -17,17 +19,19 @@ export function useDraftCommands(): DraftCommands {
   const navigation = useMainNavigation();
   const { callFunction, testDrafts } = useServices();
   const { removeDraft } = useUserInstance(createDraftStore);
+  const { removeImport } = useUserInstance(createImportStore);
 
   function closeDraft(draftId: string, message: string): void {
     navigation.popTo('Tabs', { screen: 'Tests' });
     removeDraft(draftId);
+    removeImport(draftId);
     showToast(message);
   }
 
   const publish = useAction(
-    async ({ id, content }: LocalDraft) => {
-      await callFunction('publishTest', { draftId: id, content });
-      closeDraft(id, t('authoring.publish.done'));
+    async (request: CallableRequest<'publishTest'>) => {
+      await callFunction('publishTest', request);
+      closeDraft(request.draftId, t('authoring.publish.done'));
     },
     { errorDisplay: 'inline' },
   );

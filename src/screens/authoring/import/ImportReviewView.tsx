@@ -52,7 +52,7 @@ function ReviewSummary({ items }: { items: ImportItem[] }): ReactNode {
 
 export function ImportReviewView({
   review,
-  updateItems,
+  correctItem,
   returnToText,
   addQuestions,
 }: QuestionImport & { review: ImportReview }): ReactNode {
@@ -63,22 +63,15 @@ export function ImportReviewView({
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedItem = items.find(item => item.id === editedId);
 
-  function patchItem(itemId: string, fields: Partial<ImportItem>): void {
-    updateItems(current =>
-      current.map(item => (item.id === itemId ? { ...item, ...fields } : item)),
-    );
-  }
-
   function changeQuestion(item: ImportItem, changes: Partial<DraftQuestion>): void {
     const question = { ...item.question, ...changes };
-    patchItem(item.id, {
-      question,
-      hadProblem: item.hadProblem || findItemProblem({ ...item, question }) !== undefined,
-    });
+    const hadProblem = item.hadProblem || findItemProblem({ ...item, question }) !== undefined;
+    correctItem(item.id, { question, errorCode: item.errorCode, hadProblem });
   }
 
-  function removeItem(itemId: string): void {
-    updateItems(current => current.filter(item => item.id !== itemId));
+  function confirmItem({ id, question, hadProblem }: ImportItem): void {
+    correctItem(id, { question, errorCode: null, hadProblem });
+    setEditedId(null);
   }
 
   const filters: (Option<ReviewFilter> | false)[] = [
@@ -161,7 +154,7 @@ export function ImportReviewView({
               item={item}
               onChooseKey={correctIndex => changeQuestion(item, { correctIndex })}
               onEdit={() => setEditedId(item.id)}
-              onRemove={() => removeItem(item.id)}
+              onRemove={() => correctItem(item.id, null)}
             />
           )}
         />
@@ -170,11 +163,8 @@ export function ImportReviewView({
         <ImportFixSheet
           item={editedItem}
           onChange={changes => changeQuestion(editedItem, changes)}
-          onConfirm={() => {
-            patchItem(editedItem.id, { errorCode: null });
-            setEditedId(null);
-          }}
-          onRemove={() => removeItem(editedItem.id)}
+          onConfirm={() => confirmItem(editedItem)}
+          onRemove={() => correctItem(editedItem.id, null)}
           onClose={() => setEditedId(null)}
         />
       )}

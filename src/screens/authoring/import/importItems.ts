@@ -2,21 +2,16 @@ import {
   isKeyErrorCode,
   listQuestionProblems,
   toDraftQuestion,
-  type DraftQuestion,
   type EntryErrorCode,
   type ImportEntry,
   type QuestionProblemCode,
 } from '@lamplight/domain';
-import { nanoid } from 'nanoid/non-secure';
+import type { ItemCorrection, PendingImport } from '../../../store/drafts/importStore';
 
 /** A parsed question under review. */
-export interface ImportItem extends Pick<ImportEntry, 'lineNumber' | 'sourceText'> {
+export interface ImportItem extends ItemCorrection, Pick<ImportEntry, 'lineNumber' | 'sourceText'> {
+  /** The same for every parse of one text. */
   id: string;
-  question: DraftQuestion;
-  /** The parser's error, until the teacher confirms the question. */
-  errorCode: EntryErrorCode | null;
-  /** Stays true after the fix, so that the item keeps its place in the filtered list. */
-  hadProblem: boolean;
 }
 
 export type ItemProblemCode = EntryErrorCode | QuestionProblemCode;
@@ -39,8 +34,17 @@ export function isBlockingItem(item: ImportItem): boolean {
   return problemCode !== undefined && !isKeyErrorCode(problemCode);
 }
 
-export function createImportItem(entry: ImportEntry): ImportItem {
-  const id = nanoid();
+export function createImportItem(entry: ImportEntry, index: number): ImportItem {
+  const id = `${entry.lineNumber}-${index}`;
   const item = { ...entry, id, question: toDraftQuestion(id, entry.question) };
   return { ...item, hadProblem: findItemProblem(item) !== undefined };
+}
+
+export function applyCorrections(
+  items: ImportItem[],
+  corrections: PendingImport['corrections'],
+): ImportItem[] {
+  return items
+    .filter(item => corrections[item.id] !== null)
+    .map(item => ({ ...item, ...corrections[item.id] }));
 }

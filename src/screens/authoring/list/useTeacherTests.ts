@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Test, type TestDraft } from '@lamplight/domain';
+import { getTestAvailability, MINUTE_MS, type Test, type TestDraft } from '@lamplight/domain';
 import { useEffect } from 'react';
 import { getLoadedData, type LoadState } from '../../../hooks/loadState';
 import { useServices } from '../../../hooks/useAppScope';
@@ -22,10 +22,8 @@ interface TeacherTests extends PagedState<TestListItem> {
 }
 
 function getTestGroup(test: Test, currentTime: number): Exclude<TestGroup, 'drafts'> {
-  if (test.status !== 'published' || currentTime >= test.closesAt) {
-    return 'results';
-  }
-  return currentTime < test.opensAt ? 'upcoming' : 'open';
+  const availability = getTestAvailability(test, currentTime);
+  return availability === 'closed' ? 'results' : availability;
 }
 
 function groupItems(
