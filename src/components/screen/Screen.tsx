@@ -7,7 +7,7 @@ import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { Row } from '../Layout';
 import { HeaderGradient } from './HeaderGradient';
 import { OfflineBanner } from './OfflineBanner';
-import { FooterHeightContext } from './screenInsets';
+import { FooterHeightContext, SetFullScreenContext } from './screenInsets';
 
 interface ScreenProps {
   /** A ScreenHeader or TabHeader, and any filters that stay fixed under it. */
@@ -32,24 +32,31 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isFullScreen, setIsFullScreen] = useState(false);
 
   return (
     <View
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        !isFullScreen && {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       {isFocused && (
         <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       )}
       {hasGradient && <HeaderGradient />}
-      <OfflineBanner message={offlineMessage} />
-      {header && <View style={[styles.column, styles.header]}>{header}</View>}
-      <View style={[styles.column, styles.body]}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      {!isFullScreen && <OfflineBanner message={offlineMessage} />}
+      {header && !isFullScreen && <View style={[styles.column, styles.header]}>{header}</View>}
+      <View style={[!isFullScreen && styles.column, styles.body]}>
+        <SetFullScreenContext value={setIsFullScreen}>
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        </SetFullScreenContext>
       </View>
-      {footer && (
+      {footer && !isFullScreen && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

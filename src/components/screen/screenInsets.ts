@@ -6,6 +6,9 @@ import { sizes, spacing } from '../../theme';
 /** The height of the enclosing Screen's footer, or 0 when it has none. */
 export const FooterHeightContext = createContext(0);
 
+/** Lets a Screen's content hide the banner, header and footer, and fill the window. */
+export const SetFullScreenContext = createContext<(isFullScreen: boolean) => void>(() => undefined);
+
 /** The distance from the bottom of the window to the floating tab bar. */
 export function useTabBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.md);
