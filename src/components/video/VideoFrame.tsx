@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import {
   BackHandler,
   StatusBar,
@@ -10,17 +10,19 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { darkColors, ThemeProvider } from '../../theme';
-import { Portal } from '../overlay/Portal';
+import { SetFullScreenContext } from '../screen/screenInsets';
 
 interface VideoFrameProps {
   isFullScreen: boolean;
   onExitFullScreen: () => void;
   style?: StyleProp<ViewStyle>;
-  /** Mounted again on each change of `isFullScreen`, so the caller keeps their state. */
   children: ReactNode;
 }
 
-/** A dark 16:9 area whose content can cover the window in landscape orientation. */
+/**
+ * A dark 16:9 area at the top of a Screen's body. In full screen it fills the window in landscape
+ * orientation, and its children stay mounted, so that a video does not load again.
+ */
 export function VideoFrame({
   isFullScreen,
   onExitFullScreen,
@@ -29,25 +31,37 @@ export function VideoFrame({
 }: VideoFrameProps): ReactNode {
   const navigation = useMainNavigation();
   const insets = useSafeAreaInsets();
+  const setScreenFullScreen = useContext(SetFullScreenContext);
   const exitFullScreen = useEffectEvent(onExitFullScreen);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isFullScreen) {
       return undefined;
     }
-    navigation.setOptions({ orientation: 'landscape', autoHideHomeIndicator: true });
+    setScreenFullScreen(true);
+    // On iOS, a drag on the seek bar could otherwise start the back gesture.
+    navigation.setOptions({
+      orientation: 'landscape',
+      autoHideHomeIndicator: true,
+      gestureEnabled: false,
+    });
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       exitFullScreen();
       return true;
     });
-    // A notification can open another screen, which the portal would cover.
+    // A notification can open another screen, which needs the back button.
     const removeBlurListener = navigation.addListener('blur', () => exitFullScreen());
     return () => {
       backSubscription.remove();
       removeBlurListener();
-      navigation.setOptions({ orientation: 'portrait', autoHideHomeIndicator: false });
+      setScreenFullScreen(false);
+      navigation.setOptions({
+        orientation: 'portrait',
+        autoHideHomeIndicator: false,
+        gestureEnabled: true,
+      });
     };
-  }, [isFullScreen, navigation]);
+  }, [isFullScreen, navigation, setScreenFullScreen]);
 
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -55,25 +69,26 @@ export function VideoFrame({
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
-  const content = <View style={styles.content}>{children}</View>;
 
   return (
     <ThemeProvider colorScheme="dark">
-      <View style={[styles.background, styles.inline, style]}>{!isFullScreen && content}</View>
-      {isFullScreen && (
-        <Portal isBlocking>
-          <View style={[StyleSheet.absoluteFill, styles.background, safeAreaPadding]}>
-            <StatusBar hidden />
-            {content}
-          </View>
-        </Portal>
-      )}
+      <View
+        style={[
+          styles.frame,
+          isFullScreen ? [styles.fullScreen, safeAreaPadding] : [styles.inline, style],
+        ]}
+      >
+        {isFullScreen && <StatusBar hidden />}
+        <View style={styles.content}>{children}</View>
+      </View>
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { backgroundColor: darkColors.background },
-  inline: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden' },
+  frame: { width: '100%', overflow: 'hidden', backgroundColor: darkColors.background },
+  inline: { aspectRatio: 16 / 9 },
+  // Leaves no height for the rest of the Screen's body.
+  fullScreen: { height: '100%' },
   content: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { renderWithServices } from '../../../tests/support/renderWithServices';
+import { createPlaybackRateStore } from '../../store/playbackRate';
 import { VideoPlayer } from './VideoPlayer';
 
 const DURATION_SECONDS = 600;
@@ -74,6 +75,30 @@ it('saves the position when the app enters the background', async () => {
   await emitVideoEvent('onProgress', 7);
   act(() => scope.connectionStore.setState({ isForeground: false }));
   expectLastSavedSeconds(savePosition, 7);
+});
+
+it('does not save an unchanged position again on unmount', async () => {
+  const { savePosition, unmount } = await renderPlayer();
+  await emitVideoEvent('onProgress', 7);
+  pressButton('Pause');
+  savePosition.mockClear();
+  unmount();
+  expect(savePosition).not.toHaveBeenCalled();
+});
+
+it('stores the chosen speed for the next video', async () => {
+  const { scope } = await renderPlayer();
+  pressButton('Playback speed: 1×');
+  fireEvent.press(await screen.findByRole('radio', { name: '1.5×' }));
+  expect(createPlaybackRateStore(scope).getState().rate).toBe(1.5);
+});
+
+it('keeps the same video view in full screen', async () => {
+  await renderPlayer();
+  const video = screen.getByTestId('video');
+  pressButton('Full screen');
+  expect(screen.getByRole('button', { name: 'Exit full screen' })).toBeOnTheScreen();
+  expect(screen.getByTestId('video') === video).toBe(true);
 });
 
 it('marks the main button busy while buffering', async () => {

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/useAppScope';
-import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { ChoiceRow } from '../ChoiceRow';
 import { RowGroup } from '../ListRow';
 import { Sheet } from '../overlay/Sheet';
@@ -20,10 +19,12 @@ interface VideoPlayerProps {
   uri: string;
   /** A document ID that identifies the video on every device, such as `recording-{sessionId}`. */
   positionKey: string;
+  /** Replaces the default, which loads `uri` again, for an address that can expire. */
+  onRetry?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-function Player({ uri, positionKey, style }: VideoPlayerProps): ReactNode {
+function Player({ uri, positionKey, onRetry, style }: VideoPlayerProps): ReactNode {
   const { t } = useTranslation();
   const { VideoView } = useServices();
   const playback = usePlayback(positionKey);
@@ -31,10 +32,8 @@ function Player({ uri, positionKey, style }: VideoPlayerProps): ReactNode {
   const [isChoosingRate, setIsChoosingRate] = useState(false);
   const { status, videoProps } = playback;
   const isLoaded = status !== 'loading' && status !== 'failed';
-  useScreenAwake();
 
   function toggleFullScreen(): void {
-    playback.reload();
     setIsFullScreen(!isFullScreen);
   }
 
@@ -48,7 +47,7 @@ function Player({ uri, positionKey, style }: VideoPlayerProps): ReactNode {
             icon={CircleAlert}
             title={t('classes.player.failed')}
             message={t('classes.player.failedHint')}
-            action={{ label: t('common.retry'), onPress: playback.reload }}
+            action={{ label: t('common.retry'), onPress: onRetry ?? playback.reload }}
           />
         )}
         {isLoaded && (

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useUserInstance, useUserScope } from '../../hooks/useUserScope';
 import type { VideoViewHandle, VideoViewProps } from '../../services/types';
 import { createPlaybackPositions } from '../../store/playbackPositions';
+import { createPlaybackRateStore } from '../../store/playbackRate';
 
 const SAVE_INTERVAL_SECONDS = 15;
 
@@ -20,15 +21,18 @@ export interface Playback {
   togglePaused(): void;
   seek(positionSeconds: number): void;
   setRate(rate: number): void;
-  /** Call when the VideoView is about to be mounted again. It resumes at the same position. */
+  /** Mounts the VideoView again after a failure. It resumes at the same position. */
   reload(): void;
 }
 
 export function usePlayback(positionKey: string): Playback {
   const positions = useUserInstance(createPlaybackPositions);
+  const rateStore = useUserInstance(createPlaybackRateStore);
+  const { rate } = useStore(rateStore);
   const isForeground = useStore(useUserScope().connectionStore, state => state.isForeground);
   const isVisible = useIsFocused() && isForeground;
   const videoRef = useRef<VideoViewHandle>(null);
+  const savedSecondsRef = useRef(0);
 
   const [sourceState, setSourceState] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [isPositionKnown, setIsPositionKnown] = useState(false);
@@ -36,11 +40,11 @@ export function usePlayback(positionKey: string): Playback {
   const [durationSeconds, setDurationSeconds] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const [isBuffering, setIsBuffering] = useState(false);
-  const [rate, setRate] = useState(1);
 
   useEffect(() => {
     positions.loadPosition(positionKey).then(position => {
-      setPositionSeconds(getResumeSeconds(position));
+      savedSecondsRef.current = getResumeSeconds(position);
+      setPositionSeconds(savedSecondsRef.current);
       setIsPositionKnown(true);
     });
   }, [positions, positionKey]);
@@ -51,13 +55,15 @@ export function usePlayback(positionKey: string): Playback {
     }
   }, [isVisible]);
 
-  // The cleanup saves on each pause, at each interval boundary, and on unmount.
+  // Saving an unchanged position again would overwrite what another device has watched since.
   const savePosition = useEffectEvent(() => {
-    if (durationSeconds > 0) {
+    if (durationSeconds > 0 && positionSeconds !== savedSecondsRef.current) {
+      savedSecondsRef.current = positionSeconds;
       positions.savePosition(positionKey, positionSeconds, durationSeconds);
     }
   });
   const intervalIndex = Math.floor(positionSeconds / SAVE_INTERVAL_SECONDS);
+  // The cleanup saves on each pause, at each interval boundary, and on unmount.
   useEffect(() => () => savePosition(), [intervalIndex, isPaused]);
 
   const hasEnded = isPaused && positionSeconds >= durationSeconds;
@@ -114,7 +120,7 @@ export function usePlayback(positionKey: string): Playback {
       setIsPaused(!isPaused);
     },
     seek,
-    setRate,
+    setRate: chosenRate => rateStore.setState({ rate: chosenRate }),
     reload() {
       setIsBuffering(false);
       setSourceState('loading');
