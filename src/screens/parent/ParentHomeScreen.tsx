@@ -1,31 +1,28 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, PillGroup, Screen, ScrollContent, StateView } from '../../components';
 import { PerformanceSkeleton } from '../../components/performance/skeletons';
-import { getLoadedData, mapLoadState } from '../../hooks/loadState';
-import { useServices } from '../../hooks/useAppScope';
+import { getLoadedData } from '../../hooks/loadState';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useSubscription } from '../../hooks/useSubscription';
-import { useProfile } from '../../hooks/useUserScope';
 import { getFirstName } from '../home/getFirstName';
 import { HomeHeader } from '../home/HomeHeader';
+import { useWardSelection } from './useWardSelection';
 import { WardOverview } from './WardOverview';
 
 export function ParentHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
-  const { parentLinks } = useServices();
-  const { id: parentId, wardIds } = useProfile();
-  const linksState = useSubscription([parentId], () => parentLinks.subscribeToWardLinks(parentId));
-  // The rules grant access by the profile's wardIds, which can arrive before or after the link.
-  const links = (getLoadedData(linksState) ?? []).filter(link => wardIds.includes(link.studentId));
+  const { links, selectedLinkState, selectWard } = useWardSelection();
+  const selectedLink = getLoadedData(selectedLinkState);
 
-  const [selection, setSelection] = useState({ wardId: wardIds[0], wardCount: wardIds.length });
-  // A ward who was added since the last selection comes into view.
-  const wardId = wardIds.length > selection.wardCount ? wardIds.at(-1) : selection.wardId;
-  const selectedLink = links.find(link => link.studentId === wardId) ?? links[0];
+  /** The first name, unless another ward shares it. */
+  function getWardName(fullName: string): string {
+    const firstName = getFirstName(fullName);
+    const namesakes = links.filter(link => getFirstName(link.studentName) === firstName);
+    return namesakes.length > 1 ? fullName : firstName;
+  }
 
   return (
     <Screen
@@ -36,10 +33,10 @@ export function ParentHomeScreen(): ReactNode {
             <PillGroup
               options={links.map(link => ({
                 value: link.studentId,
-                label: getFirstName(link.studentName),
+                label: getWardName(link.studentName),
               }))}
               value={selectedLink.studentId}
-              onChange={studentId => setSelection({ wardId: studentId, wardCount: wardIds.length })}
+              onChange={selectWard}
             >
               <Pill
                 role="button"
@@ -54,7 +51,7 @@ export function ParentHomeScreen(): ReactNode {
     >
       <ScrollContent>
         <StateView
-          state={mapLoadState(linksState, () => selectedLink)}
+          state={selectedLinkState}
           skeleton={<PerformanceSkeleton />}
           empty={{
             icon: HeartHandshake,
@@ -64,7 +61,7 @@ export function ParentHomeScreen(): ReactNode {
           }}
         >
           {({ studentId, studentName }) => (
-            <WardOverview key={studentId} studentId={studentId} name={getFirstName(studentName)} />
+            <WardOverview key={studentId} studentId={studentId} name={getWardName(studentName)} />
           )}
         </StateView>
       </ScrollContent>
