@@ -9,6 +9,7 @@ import { MessageComposer } from './MessageComposer';
 import { MessageList, MessageSkeleton } from './MessageList';
 import { useChatRole } from './useChatRole';
 import { useChatThread } from './useChatThread';
+import { WardPerformanceButton } from './WardPerformanceButton';
 
 export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactNode {
   const { threadId, partnerName } = route.params;
@@ -25,6 +26,7 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactNod
         <ScreenHeader
           title={thread?.[THREAD_FIELDS[partnerRole].name] ?? partnerName}
           subtitle={thread ? describePartner(t, thread, role) : t(`common.roles.${partnerRole}`)}
+          actions={thread && <WardPerformanceButton thread={thread} />}
         />
       }
       footer={
