@@ -1,7 +1,12 @@
 import { createFakeLiveRoomProvider } from '../../dev/fakes/liveRoom/functions';
 import { signRecordingCallback } from '../../dev/fakes/liveRoom/recording';
 import { storeRecording } from '../../functions/src/classes/receiveRecording';
-import { getSession, listNotificationContents, startClass } from '../support/classFactory';
+import {
+  findAttendance,
+  getSession,
+  listNotificationContents,
+  startClass,
+} from '../support/classFactory';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 
 const backend = setUpBackend();
@@ -67,4 +72,40 @@ test('rejects a callback while the class is live', async () => {
 
 test('rejects an unknown roomName', async () => {
   await expectErrorCode(sendCallback({ roomName: 'unknown' }), 'not_found');
+});
+
+describe('renameSession', () => {
+  function renameSession(teacher = classroom.teacher) {
+    return backend.invokeAs(teacher, 'renameSession', { sessionId: session.id, title: 'Burns' });
+  }
+
+  async function finalizeClass() {
+    await endClass();
+    await backend.runSweep('finalizeEndedSessions');
+  }
+
+  test('changes the title of a class that was held', async () => {
+    await finalizeClass();
+    await renameSession();
+    expect((await getSession(backend, session.id)).title).toBe('Burns');
+  });
+
+  test("changes the title in a student's attendance", async () => {
+    await finalizeClass();
+    await renameSession();
+    expect(await findAttendance(backend, session.id, classroom.student.id)).toMatchObject({
+      sessionTitle: 'Burns',
+    });
+  });
+
+  test('rejects a class whose attendance is not stored yet', async () => {
+    await endClass();
+    await expectErrorCode(renameSession(), 'invalid_request');
+  });
+
+  test('rejects a teacher of another batch', async () => {
+    await finalizeClass();
+    const { teacher } = await backend.createClassroom();
+    await expectErrorCode(renameSession(teacher), 'permission_denied');
+  });
 });

@@ -6,6 +6,7 @@ import {
   classDetailsSchema,
   classDurationSchema,
   classScheduleSchema,
+  classTitleSchema,
   seriesScopeSchema,
 } from './schemas';
 import type { ClassSession, RoomAccess } from './types';
@@ -43,6 +44,10 @@ export const classCallables = {
   cancelSessions: {
     access: ['teacher'],
     requestSchema: sessionRequestSchema.extend({ scope: seriesScopeSchema }),
+  },
+  renameSession: {
+    access: ['teacher'],
+    requestSchema: sessionRequestSchema.extend(classTitleSchema.shape),
   },
   startSession: { access: ['teacher'], requestSchema: sessionRequestSchema },
   joinSession: { access: ['student', 'teacher'], requestSchema: sessionRequestSchema },

@@ -19,8 +19,9 @@ export const classDurationSchema = z
   .min(MIN_CLASS_DURATION_MIN)
   .max(MAX_CLASS_DURATION_MIN);
 
-export const classDetailsSchema = z.object({
-  title: createRequiredTextSchema(MAX_TITLE_LENGTH),
+export const classTitleSchema = z.object({ title: createRequiredTextSchema(MAX_TITLE_LENGTH) });
+
+export const classDetailsSchema = classTitleSchema.extend({
   isSpecial: z.boolean(),
   startAt: epochMsSchema,
   durationMin: classDurationSchema,

@@ -6,6 +6,7 @@ import { answerHand, endSession, startSession } from './hostSession';
 import { joinSession } from './joinSession';
 import { listSessionClashes } from './listSessionClashes';
 import { storeRecording } from './receiveRecording';
+import { renameSession } from './renameSession';
 import { scheduleSessions } from './scheduleSessions';
 import {
   closeOverdueSessions,
@@ -19,6 +20,7 @@ export const classArea: FunctionArea = {
     listSessionClashes,
     updateSessions,
     cancelSessions,
+    renameSession,
     startSession,
     joinSession,
     endSession,

@@ -6,6 +6,7 @@ import { ClassDetailScreen } from '../../screens/classes/detail/ClassDetailScree
 import { RecordingScreen } from '../../screens/classes/detail/RecordingScreen';
 import { LiveClassScreen } from '../../screens/classes/live/LiveClassScreen';
 import { EditClassScreen } from '../../screens/classes/schedule/EditClassScreen';
+import { RenameClassScreen } from '../../screens/classes/schedule/RenameClassScreen';
 import { ScheduleClassScreen } from '../../screens/classes/schedule/ScheduleClassScreen';
 import type { ScreenMap } from '../types';
 
@@ -15,6 +16,7 @@ export type ClassRoutes = {
   Recording: { sessionId: string };
   ScheduleClass: undefined;
   EditClass: { sessionId: string; scope: SeriesScope };
+  RenameClass: { sessionId: string; title: string };
   /** `studentId` defaults to the signed-in student. */
   Attendance: { studentId?: string; batchId?: string } | undefined;
   BatchAttendance: { batchId?: string } | undefined;
@@ -27,6 +29,7 @@ export const classScreens: ScreenMap<ClassRoutes> = {
   Recording: RecordingScreen,
   ScheduleClass: ScheduleClassScreen,
   EditClass: EditClassScreen,
+  RenameClass: RenameClassScreen,
   Attendance: AttendanceScreen,
   BatchAttendance: BatchAttendanceScreen,
   ClassAttendance: ClassAttendanceScreen,

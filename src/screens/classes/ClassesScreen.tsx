@@ -10,9 +10,10 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePastSessions, useSessions } from '../../hooks/useSessions';
 import { useProfile } from '../../hooks/useUserScope';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { RecordingCard } from './list/RecordingCard';
+import { RecordingCard, THUMBNAIL_WIDTH } from './list/RecordingCard';
 import { UpcomingList } from './list/UpcomingList';
 import { SessionHero } from './SessionHero';
+import { SessionListSkeleton } from './skeletons';
 
 const SECTIONS = ['upcoming', 'live', 'recorded'] as const;
 
@@ -21,6 +22,7 @@ function RecordedList(): ReactNode {
   return (
     <ItemList
       {...usePastSessions(useProfile().batchIds)}
+      skeleton={<SessionListSkeleton leadingWidth={THUMBNAIL_WIDTH} />}
       renderItem={session => <RecordingCard session={session} />}
       empty={{
         icon: Film,

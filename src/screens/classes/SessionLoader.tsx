@@ -2,6 +2,7 @@ import type { ClassSession } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { LoadedScreen } from '../../components/screen/LoadedScreen';
 import { useSession } from '../../hooks/useSessions';
+import { SessionSkeleton } from './skeletons';
 
 interface SessionLoaderProps {
   sessionId: string;
@@ -12,5 +13,7 @@ interface SessionLoaderProps {
 }
 
 export function SessionLoader({ sessionId, ...screenProps }: SessionLoaderProps): ReactNode {
-  return <LoadedScreen state={useSession(sessionId)} {...screenProps} />;
+  return (
+    <LoadedScreen state={useSession(sessionId)} skeleton={<SessionSkeleton />} {...screenProps} />
+  );
 }

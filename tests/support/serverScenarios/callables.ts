@@ -265,6 +265,14 @@ export const callableScenarios: { [Name in CallableName]: CallableScenario<Name>
       return [context.teacher, { sessionId: id, scope: 'following' }];
     },
   },
+  renameSession: {
+    scope: 'author',
+    async prepare(context) {
+      const { id } = await fixtures.createEndedClass(context);
+      await context.backend.runSweep('finalizeEndedSessions');
+      return [context.teacher, { sessionId: id, title: 'Stages of labour' }];
+    },
+  },
   startSession: {
     scope: 'author',
     async prepare(context) {

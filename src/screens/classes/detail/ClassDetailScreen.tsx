@@ -7,6 +7,7 @@ import { SessionAttendanceRow } from '../attendance/SessionAttendanceRow';
 import { SessionButton, useSessionAction } from '../SessionButton';
 import { SessionLoader } from '../SessionLoader';
 import { ManageSessionRows } from './ManageSessionRows';
+import { RenameSessionRow } from './RenameSessionRow';
 import { SessionFacts } from './SessionFacts';
 import { SessionNotice, SessionSummary } from './SessionSummary';
 import { useCanManageSession } from './useCanManageSession';
@@ -26,6 +27,7 @@ function ClassDetail({ session }: { session: ClassSession }): ReactNode {
         <SessionFacts session={session} />
         {session.endedAt !== null && <SessionAttendanceRow session={session} />}
         {canManage && session.status === 'scheduled' && <ManageSessionRows session={session} />}
+        <RenameSessionRow session={session} />
         <SessionNotice session={session} />
       </ScrollContent>
     </Screen>

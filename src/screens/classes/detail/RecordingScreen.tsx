@@ -1,41 +1,44 @@
 import { getRecordingPositionKey, type ClassSession } from '@lamplight/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  Skeleton,
-  StateView,
-  Text,
-} from '../../../components';
+import { Screen, ScreenHeader, ScrollContent, StateView, Text } from '../../../components';
 import { VideoPlayer } from '../../../components/video/VideoPlayer';
 import { useServices } from '../../../hooks/useAppScope';
 import { useFetch } from '../../../hooks/useFetch';
 import type { ScreenProps } from '../../../navigation/types';
-import { radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { SessionAttendanceRow } from '../attendance/SessionAttendanceRow';
 import { SessionLoader } from '../SessionLoader';
+import { VideoSkeleton } from '../skeletons';
+import { RenameSessionRow } from './RenameSessionRow';
 import { SessionFacts } from './SessionFacts';
 import { SessionNotice } from './SessionSummary';
 
-const PLAYER_SKELETON_HEIGHT = 200;
-
 function RecordingPlayer({ sessionId, storedUrl }: { sessionId: string; storedUrl: string }) {
   const { mediaStore } = useServices();
-  // A refetch could return a newly signed address, which would restart the video.
-  const uriState = useFetch(['recordingUri', storedUrl], () => mediaStore.getUrl(storedUrl), {
-    staleTime: Infinity,
-  });
+  const [retryCount, setRetryCount] = useState(0);
+  // A newly signed address restarts the video, so only Retry replaces one that may have expired.
+  const uriState = useFetch(
+    ['recordingUri', storedUrl, retryCount],
+    () => mediaStore.getUrl(storedUrl),
+    { staleTime: Infinity },
+  );
   return (
     <StateView
       isCompact
       state={uriState}
-      skeleton={<Skeleton height={PLAYER_SKELETON_HEIGHT} radius={radii.card} />}
+      skeleton={<VideoSkeleton />}
       wrapPlaceholder={placeholder => <View style={styles.placeholder}>{placeholder}</View>}
     >
-      {uri => <VideoPlayer uri={uri} positionKey={getRecordingPositionKey(sessionId)} />}
+      {uri => (
+        <VideoPlayer
+          key={retryCount}
+          uri={uri}
+          positionKey={getRecordingPositionKey(sessionId)}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
+      )}
     </StateView>
   );
 }
@@ -53,6 +56,7 @@ function Recording({ session }: { session: ClassSession }): ReactNode {
         </Text>
         <SessionFacts session={session} />
         {session.endedAt !== null && <SessionAttendanceRow session={session} />}
+        <RenameSessionRow session={session} />
         <SessionNotice session={session} />
       </ScrollContent>
     </Screen>

@@ -18,6 +18,8 @@ import { usePlaybackPosition } from '../../../hooks/usePlaybackPosition';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useSessionByline } from './useSessionByline';
 
+export const THUMBNAIL_WIDTH = 84;
+
 export function RecordingCard({ session }: { session: ClassSession }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -100,7 +102,7 @@ export function RecordingCard({ session }: { session: ClassSession }): ReactNode
 const useStyles = createThemedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   thumbnail: {
-    width: 84,
+    width: THUMBNAIL_WIDTH,
     height: 68,
     gap: 2,
     alignItems: 'center',

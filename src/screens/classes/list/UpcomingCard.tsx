@@ -12,6 +12,8 @@ import { CountdownBadge } from '../SessionBadges';
 import { formatWeekdays } from '../weekdays';
 import { useSessionByline } from './useSessionByline';
 
+export const TIME_COLUMN_WIDTH = 50;
+
 export function UpcomingCard({ session }: { session: ClassSession }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -61,7 +63,7 @@ export function UpcomingCard({ session }: { session: ClassSession }): ReactNode 
 
 const useStyles = createThemedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  time: { minWidth: 50 },
+  time: { minWidth: TIME_COLUMN_WIDTH },
   rule: {
     width: 3,
     alignSelf: 'stretch',

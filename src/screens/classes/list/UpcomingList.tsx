@@ -14,7 +14,8 @@ import { mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useSessions } from '../../../hooks/useSessions';
-import { UpcomingCard } from './UpcomingCard';
+import { SessionListSkeleton } from '../skeletons';
+import { TIME_COLUMN_WIDTH, UpcomingCard } from './UpcomingCard';
 import { WeekStrip } from './WeekStrip';
 
 type UpcomingRow = { id: string; dayStart: number } | { id: string; session: ClassSession };
@@ -65,6 +66,7 @@ export function UpcomingList({ onSchedule }: { onSchedule?: () => void }): React
         key={selectedDayStart}
         {...paging}
         state={mapLoadState(state, buildRows)}
+        skeleton={<SessionListSkeleton leadingWidth={TIME_COLUMN_WIDTH} />}
         renderItem={renderRow}
         getItemType={row => ('session' in row ? 'session' : 'day')}
         empty={{

@@ -1,5 +1,6 @@
 import { AppError } from '@lamplight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
 import { createConstantSubscription } from '../../../services/subscription';
 import { unconfiguredLiveRoom } from '../../../services/vendors/liveRoom';
@@ -23,13 +24,16 @@ function createConnection(fields = {}) {
   return { getState: () => state, subscribe: () => jest.fn(), leave: jest.fn(), ...fields };
 }
 
+function callJoinSession(name) {
+  return name === 'joinSession' ? Promise.resolve({}) : new Promise(() => undefined);
+}
+
 function renderAsHost(liveRoom) {
   return renderWithServices(<ActiveClass session={SESSION} />, {
     profile: { role: 'teacher' },
     services: {
       liveRoom,
-      callFunction: name =>
-        name === 'joinSession' ? Promise.resolve({}) : new Promise(() => undefined),
+      callFunction: callJoinSession,
       handRaises: { subscribeToHandQueue: () => createConstantSubscription([]) },
     },
   });
@@ -66,4 +70,63 @@ it('leaves a room whose join completes after the screen closed', async () => {
   unmount();
   await act(async () => completeJoin(connection));
   expect(connection.leave).toHaveBeenCalledTimes(1);
+});
+
+describe('a student whose hand is raised', () => {
+  async function renderAsStudent(participants = []) {
+    const store = createStore(() => ({ status: 'connected', participants }));
+    const setTrackEnabled = jest.fn(async () => undefined);
+    const connection = { ...store, setTrackEnabled, leave: jest.fn() };
+    const lowerHand = jest.fn(async () => undefined);
+    const renderResult = await renderWithServices(<ActiveClass session={SESSION} />, {
+      services: {
+        liveRoom: { join: async () => connection },
+        callFunction: callJoinSession,
+        handRaises: {
+          subscribeToOwnHand: () => createConstantSubscription({ state: 'raised' }),
+          lowerHand,
+        },
+        attendance: {
+          subscribeToOwnAttendance: () => createConstantSubscription(null),
+          sendHeartbeat: async () => undefined,
+          recordLeave: async () => undefined,
+        },
+      },
+    });
+    await screen.findByRole('button', { name: 'Lower hand' });
+    return { ...renderResult, store, lowerHand, setTrackEnabled };
+  }
+
+  const SPEAKER = { id: 'asha', isHost: false, tracks: { microphone: true } };
+
+  it('stays in the queue when the room disconnects', async () => {
+    const { store, lowerHand } = await renderAsStudent();
+    act(() => store.setState({ status: 'disconnected' }));
+    expect(lowerHand).not.toHaveBeenCalled();
+  });
+
+  it('leaves the queue when the screen closes', async () => {
+    const { unmount, lowerHand } = await renderAsStudent();
+    unmount();
+    expect(lowerHand).toHaveBeenCalledWith('shock', 'asha');
+  });
+
+  it('turns the microphone off by lowering the hand', async () => {
+    const { setTrackEnabled } = await renderAsStudent([SPEAKER]);
+    fireEvent.press(screen.getByRole('button', { name: 'Lower hand' }));
+    await waitFor(() => expect(setTrackEnabled).toHaveBeenCalledWith('microphone', false));
+  });
+
+  it('can turn the microphone off while offline', async () => {
+    const { scope, setTrackEnabled } = await renderAsStudent([SPEAKER]);
+    act(() => scope.connectionStore.setState({ isOnline: false }));
+    fireEvent.press(screen.getByRole('button', { name: 'Turn mic off' }));
+    await waitFor(() => expect(setTrackEnabled).toHaveBeenCalledWith('microphone', false));
+  });
+});
+
+it("shows the host the room's own count instead of the stored one", async () => {
+  const participants = ['asha', 'zoya'].map(id => ({ id, name: id, isHost: false, tracks: {} }));
+  await renderAsHost({ join: async () => createConnection({ participants }) });
+  expect(await screen.findByText('2 attending')).toBeOnTheScreen();
 });

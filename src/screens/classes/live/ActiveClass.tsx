@@ -4,17 +4,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, ScrollContent } from '../../../components';
+import { ErrorNotice, ScrollContent } from '../../../components';
 import { VideoMessage } from '../../../components/video/VideoMessage';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
+import { useScreenAwake } from '../../../hooks/useScreenAwake';
 import { useProfile } from '../../../hooks/useUserScope';
-import { translateError } from '../../../i18n/translateError';
 import { confirmAction } from '../../../store/dialogStore';
 import { SessionFacts } from '../detail/SessionFacts';
 import { EndClassButton, LeaveButton } from './exitButtons';
 import { HostRoom } from './HostRoom';
 import { RoomScreen } from './RoomScreen';
 import { StudentRoom } from './StudentRoom';
+import { useOwnHand } from './useOwnHand';
 import { useRoom } from './useRoom';
 
 function useHostLeaveGuard(isHosting: boolean): void {
@@ -45,38 +46,60 @@ function JoinFailure({ error, onRetry }: { error: AppError; onRetry: () => void 
   );
 }
 
-/** A class whose status is `live`. */
-export function ActiveClass({ session }: { session: ClassSession }): ReactNode {
-  const { t } = useTranslation();
-  const isHost = useProfile().role === 'teacher';
-  const entry = useRoom(session.id);
-  useHostLeaveGuard(isHost && entry.phase === 'joined');
+interface JoiningScreenProps {
+  session: ClassSession;
+  /** Null while connecting. */
+  error: AppError | null;
+  onRetry: () => void;
+  footer: ReactNode;
+}
 
-  if (entry.phase === 'joined') {
-    return isHost ? (
-      <HostRoom session={session} room={entry.room} />
-    ) : (
-      <StudentRoom session={session} room={entry.room} onRoomFull={entry.rejoin} />
-    );
-  }
+function JoiningScreen({ session, error, onRetry, footer }: JoiningScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const stage = error ? (
+    <JoinFailure error={error} onRetry={onRetry} />
+  ) : (
+    <VideoMessage title={t('classes.live.connecting')} />
+  );
   return (
-    <RoomScreen
-      session={session}
-      stage={
-        entry.phase === 'failed' ? (
-          <JoinFailure error={entry.error} onRetry={entry.rejoin} />
-        ) : (
-          <VideoMessage title={t('classes.live.connecting')} />
-        )
-      }
-      footer={isHost ? <EndClassButton sessionId={session.id} /> : <LeaveButton fill />}
-    >
+    <RoomScreen session={session} stage={stage} footer={footer}>
       <ScrollContent>
-        {entry.phase === 'failed' && (
-          <Notice tone="error" message={translateError(t, entry.error)} />
-        )}
+        <ErrorNotice error={error} />
         <SessionFacts session={session} />
       </ScrollContent>
     </RoomScreen>
   );
+}
+
+function HostClass({ session }: { session: ClassSession }): ReactNode {
+  const { room, error, rejoin } = useRoom(session.id);
+  useHostLeaveGuard(room !== null);
+  return room ? (
+    <HostRoom session={session} room={room} />
+  ) : (
+    <JoiningScreen
+      session={session}
+      error={error}
+      onRetry={rejoin}
+      footer={<EndClassButton sessionId={session.id} />}
+    />
+  );
+}
+
+function StudentClass({ session }: { session: ClassSession }): ReactNode {
+  const { room, error, rejoin } = useRoom(session.id);
+  // Outlives the room, so that a lost connection keeps the student's position in the queue.
+  const hand = useOwnHand(session);
+  return room ? (
+    <StudentRoom session={session} room={room} hand={hand} onRoomFull={rejoin} />
+  ) : (
+    <JoiningScreen session={session} error={error} onRetry={rejoin} footer={<LeaveButton fill />} />
+  );
+}
+
+/** A class whose status is `live`. */
+export function ActiveClass({ session }: { session: ClassSession }): ReactNode {
+  const RoleView = useProfile().role === 'teacher' ? HostClass : StudentClass;
+  useScreenAwake();
+  return <RoleView session={session} />;
 }

@@ -21,9 +21,15 @@ import type { JoinedRoom } from './useRoom';
 const TRACK_KINDS = ['microphone', 'camera', 'screen'] as const;
 const PANELS = ['hands', 'students'] as const;
 
+/** `localeCompare` would create a collator for each comparison, which is slow on Hermes. */
+const nameCollator = new Intl.Collator('en');
+
 /** Speakers first, then by name. */
 function compareParticipants(a: RoomParticipant, b: RoomParticipant): number {
-  return Number(b.tracks.microphone) - Number(a.tracks.microphone) || a.name.localeCompare(b.name);
+  return (
+    Number(b.tracks.microphone) - Number(a.tracks.microphone) ||
+    nameCollator.compare(a.name, b.name)
+  );
 }
 
 export function HostRoom({
@@ -45,7 +51,8 @@ export function HostRoom({
 
   return (
     <RoomScreen
-      session={session}
+      // The host's list is complete, and the stored count can be a minute old.
+      session={{ ...session, participantCount: room.participants.length }}
       stage={<Stage session={session} room={room} />}
       footer={
         <>

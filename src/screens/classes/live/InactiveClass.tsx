@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, ScrollContent } from '../../../components';
 import { VideoMessage } from '../../../components/video/VideoMessage';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
+import { useScreenAwake } from '../../../hooks/useScreenAwake';
 import { SessionAttendanceRow } from '../attendance/SessionAttendanceRow';
+import { RenameSessionRow } from '../detail/RenameSessionRow';
 import { SessionFacts } from '../detail/SessionFacts';
 import { SessionNotice } from '../detail/SessionSummary';
 import { LeaveButton, useReturnToClasses } from './exitButtons';
@@ -17,6 +19,7 @@ import { RoomScreen } from './RoomScreen';
 /** Before the teacher starts. The class then opens by itself. */
 export function WaitingRoom({ session }: { session: ClassSession }): ReactNode {
   const { t } = useTranslation();
+  useScreenAwake();
   return (
     <RoomScreen
       session={session}
@@ -63,6 +66,7 @@ export function ClosedClass({ session }: { session: ClassSession }): ReactNode {
             onPress={() => navigation.replace('Recording', { sessionId: session.id })}
           />
         )}
+        <RenameSessionRow session={session} />
         <SessionNotice session={session} />
       </ScrollContent>
     </RoomScreen>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScreenAwake } from '../../../hooks/useScreenAwake';
 import type { ScreenProps } from '../../../navigation/types';
 import { ThemeProvider } from '../../../theme';
 import { SessionLoader } from '../SessionLoader';
@@ -17,7 +16,6 @@ const VIEW_BY_STATUS = {
 
 export function LiveClassScreen({ route }: ScreenProps<'LiveClass'>): ReactNode {
   const { t } = useTranslation();
-  useScreenAwake();
   return (
     <ThemeProvider colorScheme="dark">
       <SessionLoader sessionId={route.params.sessionId} title={t('classes.live.title')}>

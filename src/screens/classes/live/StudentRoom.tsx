@@ -27,8 +27,9 @@ import { AttendanceProgress, QuestionCard } from './studentCards';
 import { TrackButton } from './TrackButton';
 import { UnmuteInvitation } from './UnmuteInvitation';
 import { useHeartbeat } from './useHeartbeat';
-import { useOwnHand } from './useOwnHand';
+import type { OwnHand } from './useOwnHand';
 import type { JoinedRoom } from './useRoom';
+import { useTrackSwitch } from './useTrackSwitch';
 
 /** Below this window width, the footer's labels need the room that their icons take. */
 const MIN_WIDTH_FOR_ICONS = 360;
@@ -46,10 +47,11 @@ function getHostActivity(host: RoomParticipant | undefined) {
 interface StudentRoomProps {
   session: ClassSession;
   room: JoinedRoom;
+  hand: OwnHand;
   onRoomFull: () => void;
 }
 
-export function StudentRoom({ session, room, onRoomFull }: StudentRoomProps): ReactNode {
+export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProps): ReactNode {
   const { t } = useTranslation();
   const userId = useProfile().id;
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
@@ -57,13 +59,14 @@ export function StudentRoom({ session, room, onRoomFull }: StudentRoomProps): Re
   const { connection, participants } = room;
   const isConnected = room.status === 'connected';
   const attendance = getLoadedData(useOwnAttendance(session.id));
-  const hand = useOwnHand(session, connection);
-  useHeartbeat({
-    sessionId: session.id,
-    isConnected,
-    hasIntervalEnded: attendance?.isPresent === false,
-    onRoomFull,
-  });
+  const hasIntervalEnded = attendance?.isPresent === false;
+  const setMicrophoneEnabled = useTrackSwitch(connection, 'microphone');
+  useHeartbeat({ sessionId: session.id, isConnected, hasIntervalEnded, onRoomFull });
+
+  function lowerHand(): void {
+    hand.lower();
+    setMicrophoneEnabled(false);
+  }
 
   const self = participants.find(({ id }) => id === userId);
   const host = participants.find(({ isHost }) => isHost);
@@ -73,7 +76,11 @@ export function StudentRoom({ session, room, onRoomFull }: StudentRoomProps): Re
   const isSpeaking = self?.tracks.microphone ?? false;
   const isRaised = hand.state === 'raised';
   const handLabel = t(`classes.hand.${isRaised ? 'lower' : 'raise'}`);
-  const handProps = { isDisabled: !isConnected, onPress: isRaised ? hand.lower : hand.raise };
+  const handProps = {
+    // The rules deny a raise until the next attendance interval has opened.
+    isDisabled: !isConnected || hasIntervalEnded,
+    onPress: isRaised ? lowerHand : hand.raise,
+  };
   const fullScreenButton = (
     <FullScreenButton isFullScreen={isFullScreen} onPress={() => setIsFullScreen(!isFullScreen)} />
   );
@@ -88,7 +95,11 @@ export function StudentRoom({ session, room, onRoomFull }: StudentRoomProps): Re
 
   return (
     <RoomScreen
-      session={session}
+      session={{
+        ...session,
+        // The stored count can be a minute old, and so omit even this student.
+        participantCount: Math.max(session.participantCount, participants.length),
+      }}
       isFullScreen={isFullScreen}
       onExitFullScreen={() => setIsFullScreen(false)}
       stage={

@@ -5,17 +5,15 @@ import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useAppScope';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { useProfile } from '../../../hooks/useUserScope';
-import type { RoomConnection } from '../../../services/vendors/liveRoom';
 
 export interface OwnHand {
   state: HandRaise['state'];
   raise: () => void;
-  /** Also turns the microphone off. */
   lower: () => void;
 }
 
 /** The student's hand in this class. Unmounting lowers it. */
-export function useOwnHand(session: ClassSession, connection: RoomConnection): OwnHand {
+export function useOwnHand(session: ClassSession): OwnHand {
   const { handRaises } = useServices();
   const profile = useProfile();
   const handState = useSubscription(['ownHand', session.id], () =>
@@ -24,12 +22,7 @@ export function useOwnHand(session: ClassSession, connection: RoomConnection): O
   const state = getLoadedData(handState)?.state ?? 'lowered';
 
   const raise = useAction(() => handRaises.raiseHand(session, profile));
-  const lower = useAction(() =>
-    Promise.all([
-      handRaises.lowerHand(session.id, profile.id),
-      connection.setTrackEnabled('microphone', false),
-    ]),
-  );
+  const lower = useAction(() => handRaises.lowerHand(session.id, profile.id));
 
   const lowerOnLeave = useEffectEvent(() => {
     if (state === 'raised') {

@@ -7,24 +7,27 @@ export interface JoinedRoom extends RoomState {
   connection: RoomConnection;
 }
 
-export type RoomPhase =
-  | { phase: 'connecting' }
-  | { phase: 'failed'; error: AppError }
-  | { phase: 'joined'; room: JoinedRoom };
+/** Both fields are null while connecting. */
+interface JoinResult {
+  room: JoinedRoom | null;
+  error: AppError | null;
+}
 
-function getRoomPhase(connection: RoomConnection): RoomPhase {
+const CONNECTING: JoinResult = { room: null, error: null };
+
+function getJoinResult(connection: RoomConnection): JoinResult {
   const state = connection.getState();
   return state.status === 'disconnected'
-    ? { phase: 'failed', error: new AppError('room_disconnected', 'the room connection closed') }
-    : { phase: 'joined', room: { ...state, connection } };
+    ? { room: null, error: new AppError('room_disconnected', 'the room connection closed') }
+    : { room: { ...state, connection }, error: null };
 }
 
 /** Stays in the room of a live class while mounted. `rejoin` leaves it and asks for access again. */
-export function useRoom(sessionId: string): RoomPhase & { rejoin: () => void } {
+export function useRoom(sessionId: string): JoinResult & { rejoin: () => void } {
   const { callFunction, liveRoom } = useServices();
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
-  const [roomPhase, setRoomPhase] = useState<RoomPhase>({ phase: 'connecting' });
+  const [result, setResult] = useState(CONNECTING);
 
   useEffect(() => {
     let leaveRoom: (() => void) | undefined;
@@ -35,15 +38,15 @@ export function useRoom(sessionId: string): RoomPhase & { rejoin: () => void } {
       if (isCancelled) {
         return connection.leave();
       }
-      const unsubscribe = connection.subscribe(() => setRoomPhase(getRoomPhase(connection)));
+      const unsubscribe = connection.subscribe(() => setResult(getJoinResult(connection)));
       leaveRoom = () => {
         unsubscribe();
         connection.leave();
       };
-      setRoomPhase(getRoomPhase(connection));
+      setResult(getJoinResult(connection));
     }
 
-    joinRoom().catch(error => !isCancelled && setRoomPhase({ phase: 'failed', error }));
+    joinRoom().catch(error => !isCancelled && setResult({ room: null, error }));
     return () => {
       isCancelled = true;
       leaveRoom?.();
@@ -51,16 +54,16 @@ export function useRoom(sessionId: string): RoomPhase & { rejoin: () => void } {
   }, [callFunction, liveRoom, sessionId, attemptCount]);
 
   function rejoin(): void {
-    setRoomPhase({ phase: 'connecting' });
+    setResult(CONNECTING);
     setAttemptCount(count => count + 1);
   }
 
-  const rejoinIfFailed = useEffectEvent(() => roomPhase.phase === 'failed' && rejoin());
+  const rejoinIfFailed = useEffectEvent(() => result.error !== null && rejoin());
   useEffect(() => {
     if (isOnline) {
       rejoinIfFailed();
     }
   }, [isOnline]);
 
-  return { ...roomPhase, rejoin };
+  return { ...result, rejoin };
 }

@@ -13,7 +13,7 @@ export function useTrackSwitch(
   const { t } = useTranslation();
   const { deviceSettings } = useServices();
 
-  return useAction(async (isEnabled: boolean) => {
+  async function setTrackEnabled(isEnabled: boolean): Promise<void> {
     try {
       await connection.setTrackEnabled(kind, isEnabled);
     } catch (error) {
@@ -29,5 +29,7 @@ export function useTrackSwitch(
         await deviceSettings.openAppSettings();
       }
     }
-  }).run;
+  }
+  // A microphone must turn off also while the connection is down.
+  return useAction(setTrackEnabled, { worksOffline: true }).run;
 }

@@ -13,6 +13,7 @@ import { useAppScope } from '../../../hooks/useAppScope';
 import { useBatches } from '../../../hooks/useBatches';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useProfile } from '../../../hooks/useUserScope';
+import { FieldSkeleton } from '../skeletons';
 import {
   BatchField,
   DurationField,
@@ -67,7 +68,7 @@ export function ScheduleClassScreen(): ReactNode {
       save={schedule => services.callFunction('scheduleSessions', { requestId, schedule })}
     >
       <TitleField form={form} />
-      <StateView isCompact state={batchesState}>
+      <StateView isCompact state={batchesState} skeleton={<FieldSkeleton />}>
         {batches => <BatchField form={form} batches={batches} />}
       </StateView>
       <StartField form={form} mode="datetime" />
