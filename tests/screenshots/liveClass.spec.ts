@@ -3,29 +3,30 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton } from '../e2e/pages/account';
 import { choosePill, getVisibleText, pressDialogButton } from '../e2e/pages/classes';
 import { fillRoom, scheduleClass, startClass } from '../support/classFactory';
-import { capture, expect, holdReads, test } from '../support/screenshots';
+import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 
 test('student', async ({ openDevice, t }) => {
   const { page, goOffline, goOnline } = await openDevice(TEST_LOGINS.asha);
   const release = await holdReads(page, /joinSession/);
   await pressButton(page, t('classes.actions.join'));
   await expect(getVisibleText(page, t('classes.live.connecting'))).toBeVisible();
-  await capture(page, 'connecting');
+  await capture(page, 'room-loading');
   await release();
   await expect(getVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
-  await capture(page, 'student');
+  await capture(page, 'room-content');
   await pressButton(page, t('classes.hand.raise'));
-  await capture(page, 'hand-raised');
+  await expect(getVisibleText(page, t('classes.hand.raised.title'))).toBeVisible();
+  await capture(page, 'room-hand-raised');
   await pressButton(page, t('classes.player.fullScreen'));
   const portrait = page.viewportSize()!;
   await page.setViewportSize({ width: portrait.height, height: portrait.width });
-  await capture(page, 'full-screen');
+  await capture(page, 'room-full-screen');
   await pressButton(page, t('classes.player.exitFullScreen'));
   await page.setViewportSize(portrait);
   await pressButton(page, t('classes.hand.lower'));
   await goOffline();
   await expect(getVisibleText(page, t('classes.live.reconnecting'))).toBeVisible();
-  await capture(page, 'reconnecting');
+  await capture(page, 'room-reconnecting');
   await goOnline();
   await pressButton(page, t('classes.live.leave'));
 });
@@ -42,7 +43,7 @@ test('host', async ({ openDevice, t }) => {
   await pressButton(page, t('classes.tracks.screen.start'));
   await choosePill(page, t('classes.host.hands.title'));
   await expect(getVisibleText(page, t('classes.host.next'))).toBeVisible();
-  await capture(page, 'host');
+  await capture(page, 'host-hands');
   await pressButton(page, t('classes.host.end'));
   await capture(page, 'host-end');
   await pressButton(page, t('classes.host.keepTeaching'));
@@ -58,36 +59,43 @@ test('from the waiting room to the recording', async ({ backend, openDevice, t }
   const { page } = await openDevice(student);
   await pressButton(page, t('classes.actions.wait'));
   await expect(getVisibleText(page, t('classes.live.notStartedHint'))).toBeVisible();
-  await capture(page, 'waiting-room');
+  await capture(page, 'room-waiting-room');
 
   const { page: hostPage } = await openDevice(teacher);
   await expect(hostPage.getByRole('button', { name: t('classes.actions.start') })).toBeVisible();
-  await capture(hostPage, 'host-home');
   await pressButton(hostPage, t('classes.actions.start'));
   await expect(getVisibleText(hostPage, t('classes.host.hands.emptyTitle'))).toBeVisible();
   await capture(hostPage, 'host-empty');
   await pressButton(page, t('classes.hand.raise'));
   await pressButton(hostPage, `${t('classes.host.unmute')}: ${student.name}`);
   await expect(page.getByRole('dialog')).toBeVisible();
-  await capture(page, 'invitation');
+  await capture(page, 'room-invitation');
   await pressDialogButton(page, t('classes.invitation.accept'));
   await expect(getVisibleText(hostPage, t('classes.host.speaking'))).toBeVisible();
-  await capture(page, 'speaking');
+  await capture(page, 'room-speaking');
   await capture(hostPage, 'host-speaking');
 
   await pressButton(hostPage, t('classes.host.end'));
   await pressButton(hostPage, t('classes.host.endConfirm'));
   await expect(getVisibleText(page, t('classes.live.ended'))).toBeVisible();
-  await capture(page, 'ended');
+  await capture(page, 'room-ended');
   await expect(getVisibleText(hostPage, t('classes.actions.watch'))).toBeVisible();
   await capture(hostPage, 'host-ended');
 });
 
-test('full room', async ({ backend, openDevice, t }) => {
+test('joining fails', async ({ backend, openDevice, t }) => {
   const classroom = await backend.createClassroom();
   await fillRoom(backend, classroom.batch, await startClass(backend, classroom));
-  const { page } = await openDevice(classroom.student);
+  const { page, goOffline } = await openDevice(classroom.student);
   await pressButton(page, t('classes.actions.join'));
   await expect(getVisibleText(page, t('classes.live.full'))).toBeVisible();
   await capture(page, 'room-full');
+  await failReads(page, /joinSession/);
+  await pressButton(page, t('common.retry'));
+  await expect(getVisibleText(page, t('classes.live.joinFailed'))).toBeVisible();
+  await capture(page, 'room-error');
+  await goOffline();
+  await pressButton(page, t('common.retry'));
+  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
+  await capture(page, 'room-offline');
 });

@@ -1,0 +1,72 @@
+import { MAX_MESSAGE_LENGTH } from '@lamplight/domain';
+import type { Page } from '@playwright/test';
+import { TEST_LOGINS } from '../../dev/testLogins';
+import { openTab, pressButton } from '../e2e/pages/account';
+import { choosePill, getVisibleText } from '../e2e/pages/classes';
+import { captureLoadStates } from '../support/loadStates';
+import { createChatScenario, storeMessage } from '../support/messaging';
+import { capture, expect, test } from '../support/screenshots';
+
+function openThread(page: Page, partnerName: string): Promise<void> {
+  return page.getByRole('button', { name: partnerName }).click();
+}
+
+test('parent list', async ({ openDevice, t }) => {
+  const { page } = await openDevice(TEST_LOGINS.sunita);
+  await openTab(page, t('common.tabs.Chat'));
+  await expect(getVisibleText(page, /^She did well/)).toBeVisible();
+  await capture(page, 'list-content');
+});
+
+test('teacher', async ({ openDevice, t }) => {
+  const { page } = await openDevice(TEST_LOGINS.meera);
+  await openTab(page, t('common.tabs.Inbox'));
+  await choosePill(page, t('home.inbox.chat'));
+  await expect(getVisibleText(page, TEST_LOGINS.sunita.name)).toBeVisible();
+  await capture(page, 'inbox-content');
+  await openThread(page, TEST_LOGINS.sunita.name);
+  await expect(page.getByText('She has practised')).toBeVisible();
+  await capture(page, 'thread-content');
+});
+
+test('list states', async ({ backend, openDevice, t }) => {
+  const device = await openDevice(await backend.createUser('parent'));
+  const openScreen = (page: Page) => openTab(page, t('common.tabs.Chat'));
+  // The list keeps an offline copy once it has loaded, so its empty state comes last.
+  await captureLoadStates(device, t, 'list', { openScreen, reads: /chatThreads/ });
+  await device.page.unrouteAll();
+  await pressButton(device.page, t('common.retry'));
+  await expect(getVisibleText(device.page, t('chat.empty.noWards.title'))).toBeVisible();
+  await capture(device.page, 'list-empty');
+});
+
+test('thread states', async ({ backend, openDevice, t }) => {
+  const { parent, teacher, student, participants, unlinkWard } = await createChatScenario(backend);
+  const device = await openDevice(parent);
+  const { page } = device;
+  await captureLoadStates(device, t, 'thread', {
+    openParent: () => expect(getVisibleText(page, t('chat.startChat'))).toBeVisible(),
+    openScreen: () => openThread(page, teacher.name),
+    reads: /messages/,
+  });
+  await page.unrouteAll();
+  await pressButton(page, t('common.retry'));
+  await expect(getVisibleText(page, t('chat.empty.thread.title'))).toBeVisible();
+  await capture(page, 'thread-empty');
+
+  await storeMessage(backend, participants, { senderId: teacher.id, text: 'Asha did well.' });
+  await expect(getVisibleText(page, t('chat.teacherOf', { names: student.name }))).toBeVisible();
+  await page.getByRole('textbox').fill('Long text. '.repeat(MAX_MESSAGE_LENGTH / 10));
+  await capture(page, 'thread-too-long');
+
+  await device.goOffline();
+  await page.getByRole('textbox').fill('Thank you. Is there class tomorrow?');
+  await pressButton(page, t('chat.composer.send'));
+  await capture(page, 'thread-pending');
+
+  await unlinkWard(student);
+  await device.goOnline();
+  await expect(getVisibleText(page, t('chat.statuses.failed'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.readOnly.parent'))).toBeVisible();
+  await capture(page, 'thread-read-only');
+});
