@@ -28,7 +28,6 @@ const nodeOptions = {
 const emulatorOptions = {
   ...nodeOptions,
   globalSetup: '<rootDir>/tests/support/jest/emulatorGlobalSetup.ts',
-  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/emulatorSetup.js'],
 };
 
 module.exports = {
