@@ -6,7 +6,7 @@ import studentNames from './studentNames.json';
 import type { SeedContext } from './types';
 
 const INSTITUTE_AGE_MS = 100 * DAY_MS;
-const MORNING_CLASSMATE_COUNT = 40;
+const MORNING_CLASSMATE_COUNT = Math.floor(studentNames.length / 2);
 const UNENROLLED_STUDENT_COUNT = 3;
 
 async function signUp(context: SeedContext, login: TestLogin): Promise<void> {

@@ -3,7 +3,7 @@ import type { SeedContext } from './types';
 
 const REQUESTS = [
   { id: 'student-07', ageMs: 25 * DAY_MS },
-  { id: 'student-52', ageMs: 2 * DAY_MS },
+  { id: 'student-12', ageMs: 2 * DAY_MS },
 ];
 
 export async function seedDeletion({ invokeAs, clock, now }: SeedContext): Promise<void> {

@@ -21,6 +21,10 @@ import { findTraces } from '../support/userTraces';
 
 // The seed's media paths are those of the stack's own seed, so this file serves its own fakes.
 jest.mock('../../dev/fakes/getFakeUrl');
+// The seed's duration grows with the number of classmates, none of whom is deleted here.
+jest.mock('../../dev/seed/studentNames.json', () =>
+  jest.requireActual<string[]>('../../dev/seed/studentNames.json').slice(0, 12),
+);
 jest.setTimeout(5 * MINUTE_MS);
 
 const { asha, sunita, meera, kavita } = TEST_LOGINS;
