@@ -60,6 +60,17 @@ it("propagates a teacher's new name to the batch", async () => {
   });
 });
 
+it.each([
+  ['scheduled', 'Meera Menon'],
+  ['ended', 'Meera Nair'],
+])('after a rename, a class that is %s has the teacherName %s', async (status, expectedName) => {
+  const teacher = await backend.createUser('teacher', { name: 'Meera Menon' });
+  const session = { teacherId: teacher.id, teacherName: 'Meera Nair', status };
+  await backend.firestore.doc('sessions/a').set(session);
+  await propagateName(backend, teacher.id);
+  expect(await readField('sessions/a', 'teacherName')).toBe(expectedName);
+});
+
 describe('people search', () => {
   async function searchNames(searchText) {
     const { people } = await backend.signIn(await backend.createUser('admin'));

@@ -1,20 +1,30 @@
 import { type ContactDetails, type UserProfile } from '@lamplight/domain';
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 import { findDocument, getDocument } from '../common/documents';
 import type { Dependencies } from '../dependencies';
 import { markStandingsStale } from '../performance/inputVersion';
 import { buildContactDetails } from './buildContactDetails';
 
-/** The documents that list a person by name. Past attempts and posts keep the name that they had. */
-const NAME_COPIES = [
-  { collection: 'enrolments', idField: 'studentId', nameField: 'studentName' },
-  { collection: 'studentRanks', idField: 'studentId', nameField: 'studentName' },
-  { collection: 'parentLinks', idField: 'studentId', nameField: 'studentName' },
-  { collection: 'parentLinks', idField: 'parentId', nameField: 'parentName' },
-  { collection: 'sessions', idField: 'teacherId', nameField: 'teacherName' },
-];
+/** The documents that list a person by name. Past attempts, classes and posts keep the name they had. */
+function listNameCopies(
+  firestore: Firestore,
+  userId: string,
+): { nameField: string; query: Query }[] {
+  const queryByUser = (collectionName: string, idField: string) =>
+    firestore.collection(collectionName).where(idField, '==', userId);
+  return [
+    { nameField: 'studentName', query: queryByUser('enrolments', 'studentId') },
+    { nameField: 'studentName', query: queryByUser('studentRanks', 'studentId') },
+    { nameField: 'studentName', query: queryByUser('parentLinks', 'studentId') },
+    { nameField: 'parentName', query: queryByUser('parentLinks', 'parentId') },
+    {
+      nameField: 'teacherName',
+      query: queryByUser('sessions', 'teacherId').where('status', 'in', ['scheduled', 'live']),
+    },
+  ];
+}
 
-/** Copies a user's current name to the directory, to NAME_COPIES and to the batches that they teach. */
+/** Copies a user's current name to the directory, to its other copies and to the batches that they teach. */
 export async function propagateName({ firestore }: Dependencies, userId: string): Promise<void> {
   await firestore.runTransaction(async transaction => {
     // Triggers can arrive out of order, so the name is read here and not taken from the event.
@@ -27,11 +37,9 @@ export async function propagateName({ firestore }: Dependencies, userId: string)
     const contactDetails = await getDocument<ContactDetails>(contactReference, transaction);
 
     const copies = await Promise.all(
-      NAME_COPIES.map(async ({ collection, idField, nameField }) => ({
+      listNameCopies(firestore, userId).map(async ({ nameField, query }) => ({
         nameField,
-        snapshot: await transaction.get(
-          firestore.collection(collection).where(idField, '==', userId),
-        ),
+        snapshot: await transaction.get(query),
       })),
     );
 

@@ -13,6 +13,7 @@ import { addMembership, getMembershipWithoutBatch, listProfiles } from './member
 function assertCanTeach(user: UserProfile, batchId: string): void {
   if (user.role !== 'teacher' || user.isBlocked) {
     throw new AppError('not_teacher', `user ${user.id} is not an active teacher`, {
+      userId: user.id,
       name: user.name,
     });
   }
@@ -76,8 +77,7 @@ export const saveBatch: CallableHandler<'saveBatch'> = async ({ firestore }, req
 
   // Not part of the transaction, because a batch can have hundreds. Saving again completes it.
   for (const collectionName of ['tests', 'sessions']) {
-    await updateMatches(firestore.collection(collectionName).where('batchId', '==', batchId), {
-      batchName: name,
-    });
+    const batchDocuments = firestore.collection(collectionName).where('batchId', '==', batchId);
+    await updateMatches(batchDocuments.where('batchName', '!=', name), { batchName: name });
   }
 };
