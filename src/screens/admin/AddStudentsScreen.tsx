@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Badge,
   Button,
   ItemList,
   ListRow,
@@ -11,6 +12,9 @@ import {
   SearchField,
   SectionHeader,
 } from '../../components';
+import { getLoadedData } from '../../hooks/loadState';
+import { useServices } from '../../hooks/useAppScope';
+import { useSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/types';
 import { getEmptyDirectoryProps } from './emptyDirectory';
 import { useDirectory, type DirectoryEntry } from './useDirectory';
@@ -24,14 +28,24 @@ interface CandidateRowProps {
 
 function CandidateRow({ person, batchId, batchName }: CandidateRowProps): ReactNode {
   const { t } = useTranslation();
+  const { users } = useServices();
   const enrolStudent = useEnrolStudent();
+  const isStudent = person.role === 'student';
+  // A directory entry does not list the person's batches.
+  const profileState = useSubscription(['person', person.id], () =>
+    isStudent ? users.subscribeToProfile(person.id) : null,
+  );
+  const isEnrolled = getLoadedData(profileState)?.batchIds.includes(batchId) === true;
+
   return (
     <ListRow
       leading={<Avatar name={person.name} />}
       title={person.name}
       subtitle={person.description}
+      trailing={isEnrolled && <Badge tone="success" label={t('admin.bulk.outcomes.enrolled')} />}
       action={
-        person.role === 'student' && (
+        isStudent &&
+        !isEnrolled && (
           <Button
             variant="strong"
             isCompact

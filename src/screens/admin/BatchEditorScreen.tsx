@@ -1,5 +1,7 @@
 import {
   callableContracts,
+  hasErrorCode,
+  type AppError,
   type Batch,
   type CallableRequest,
   type Course,
@@ -17,6 +19,7 @@ import {
   ScreenHeader,
   ScrollContent,
   SelectField,
+  Skeleton,
   StateView,
 } from '../../components';
 import { mapLoadState } from '../../hooks/loadState';
@@ -26,6 +29,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubscription } from '../../hooks/useSubscription';
 import { translateErrorCode } from '../../i18n/translateError';
 import type { ScreenProps } from '../../navigation/types';
+import { radii } from '../../theme';
 import { TeacherPicker } from './TeacherPicker';
 
 const MAX_COURSE_OPTION_COUNT = 200;
@@ -55,9 +59,22 @@ function BatchForm({ batch, courses }: BatchFormProps): ReactNode {
     name: 'teacherIds',
   });
 
+  async function sendBatch(request: CallableRequest<'saveBatch'>): Promise<void> {
+    try {
+      await callFunction('saveBatch', request);
+    } catch (error) {
+      // The picker no longer lists someone who lost the role while the form was open.
+      if (hasErrorCode(error, 'not_teacher')) {
+        const { userId } = (error as AppError).details;
+        teacherIds.onChange(request.teacherIds.filter(id => id !== userId));
+      }
+      throw error;
+    }
+  }
+
   const saveBatch = useSaveAction({
     hasUnsavedChanges: formState.isDirty,
-    saveValues: (request: CallableRequest<'saveBatch'>) => callFunction('saveBatch', request),
+    saveValues: sendBatch,
     successMessage: t('admin.batches.saved'),
   });
 
@@ -113,6 +130,13 @@ export function BatchEditorScreen({ navigation, route }: ScreenProps<'BatchEdito
   return (
     <StateView
       state={mapLoadState(coursesState, courses => courses.filter(course => course.active))}
+      skeleton={
+        <>
+          <Skeleton height={76} radius={radii.control} />
+          <Skeleton height={76} radius={radii.control} />
+          <Skeleton height={160} radius={radii.card} />
+        </>
+      }
       empty={{
         icon: BookOpen,
         title: t('admin.batches.needsCourse'),

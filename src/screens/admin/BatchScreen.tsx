@@ -13,7 +13,9 @@ import {
   IconButton,
   ItemList,
   ListRow,
+  RowSkeleton,
   Screen,
+  Skeleton,
   ScreenHeader,
   SectionHeader,
   StateView,
@@ -27,6 +29,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePagedSubscription, useSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/types';
+import { radii } from '../../theme';
 import { useUnenrolStudent } from './useEnrolment';
 
 function BatchSummary({ batch }: { batch: Batch }): ReactNode {
@@ -36,8 +39,14 @@ function BatchSummary({ batch }: { batch: Batch }): ReactNode {
       <StatRow
         isOnFeature
         stats={[
-          { value: String(batch.studentCount), label: t('admin.people.filters.student') },
-          { value: String(batch.teacherIds.length), label: t('admin.people.filters.teacher') },
+          {
+            value: String(batch.studentCount),
+            label: t('admin.batches.studentLabel', { count: batch.studentCount }),
+          },
+          {
+            value: String(batch.teacherIds.length),
+            label: t('admin.batches.teacherLabel', { count: batch.teacherIds.length }),
+          },
         ]}
       />
       <Divider color="featureFill" />
@@ -143,7 +152,16 @@ export function BatchScreen({ navigation, route }: ScreenProps<'Batch'>): ReactN
         )
       }
     >
-      <StateView state={state} wrapPlaceholder={wrapInScrollContent}>
+      <StateView
+        state={state}
+        skeleton={
+          <>
+            <Skeleton height={124} radius={radii.feature} />
+            <RowSkeleton count={4} />
+          </>
+        }
+        wrapPlaceholder={wrapInScrollContent}
+      >
         {loadedBatch => <Roster batch={loadedBatch} />}
       </StateView>
     </Screen>

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Card,
-  CardSkeleton,
   Column,
   IconButton,
   IconCircle,
@@ -35,7 +34,6 @@ function BatchList(): ReactNode {
   return (
     <ItemList
       {...page}
-      skeleton={<CardSkeleton count={3} />}
       empty={{
         icon: GraduationCap,
         title: t('admin.batches.empty.title'),

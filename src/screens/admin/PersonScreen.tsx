@@ -10,6 +10,8 @@ import {
   ListRow,
   ProfileCard,
   RowGroup,
+  RowSkeleton,
+  Skeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -23,6 +25,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/types';
 import { combineSubscriptions } from '../../services/subscription';
+import { radii } from '../../theme';
 import { DueInvoiceRows } from '../fees/DueInvoiceRows';
 import { ParentLinksSection } from '../parent/ParentLinksSection';
 import { PersonBatches } from './PersonBatches';
@@ -138,6 +141,12 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
             states,
             ({ person, contact }) => person && contact && { person, contact },
           )}
+          skeleton={
+            <>
+              <Skeleton height={96} radius={radii.feature} />
+              <RowSkeleton count={4} />
+            </>
+          }
         >
           {details => <PersonDetails {...details} />}
         </StateView>

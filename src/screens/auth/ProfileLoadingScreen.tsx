@@ -19,7 +19,7 @@ export function ProfileLoadingScreen({ state }: { state: LoadState<unknown> }): 
   const hasFailed = state.status === 'error' || state.status === 'offline';
 
   return (
-    <Screen header={<TabHeader title={t('common.appName')} />}>
+    <Screen offlineMessage={t('auth.offline')} header={<TabHeader title={t('common.appName')} />}>
       <ScrollContent>
         <StateView
           state={hasFailed ? state : { status: 'loading' }}

@@ -30,6 +30,11 @@ it('does not offer Pay to an admin', async () => {
   expect(screen.queryByText('Pay')).toBeNull();
 });
 
+it("links an admin to the student's other invoices", async () => {
+  await renderRows([buildInvoice()], 'admin');
+  expect(screen.getByRole('button', { name: /^See all invoices/ })).toBeOnTheScreen();
+});
+
 it('does not offer Pay while a payment is pending', async () => {
   await renderRows([buildInvoice({ status: 'pending' })]);
   expect(screen.getByText('₹4,500 · payment pending')).toBeOnTheScreen();

@@ -44,6 +44,7 @@ export function DueInvoiceRows({ studentId }: { studentId: string }): ReactNode 
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
   const { invoices } = useServices();
+  const isAdmin = useProfile().role === 'admin';
   const state = useSubscription([studentId], () =>
     invoices.subscribeToStudentInvoices([studentId], 'due', MAX_ROW_COUNT + 1),
   );
@@ -60,6 +61,17 @@ export function DueInvoiceRows({ studentId }: { studentId: string }): ReactNode 
     );
   }
 
+  function renderLastRow(dueCount: number): ReactNode {
+    if (dueCount === 0) {
+      return renderLinkRow(t('fees.noneDue'), t('fees.seeReceipts'));
+    }
+    if (dueCount > MAX_ROW_COUNT) {
+      return renderLinkRow(t('fees.moreDue'), t('fees.seeAllInvoices'));
+    }
+    // An admin has no other way to one student's receipts.
+    return isAdmin && renderLinkRow(t('fees.seeAllInvoices'), t('fees.seeReceipts'));
+  }
+
   // The list is wrapped, because its empty row is a link and not StateView's placeholder.
   return (
     <StateView isCompact state={mapLoadState(state, dueInvoices => ({ dueInvoices }))}>
@@ -68,9 +80,7 @@ export function DueInvoiceRows({ studentId }: { studentId: string }): ReactNode 
           {dueInvoices.slice(0, MAX_ROW_COUNT).map(invoice => (
             <DueInvoiceRow key={invoice.id} invoice={invoice} />
           ))}
-          {dueInvoices.length === 0 && renderLinkRow(t('fees.noneDue'), t('fees.seeReceipts'))}
-          {dueInvoices.length > MAX_ROW_COUNT &&
-            renderLinkRow(t('fees.moreDue'), t('fees.seeAllInvoices'))}
+          {renderLastRow(dueInvoices.length)}
         </>
       )}
     </StateView>

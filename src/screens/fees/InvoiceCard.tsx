@@ -12,7 +12,7 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const { role } = useProfile();
   const { icon, tone, statusText, dateText, studentName } = useInvoiceLabels(invoice);
   const amountText = formatRupees(invoice.amountPaise);
-  const subtitle = role === 'parent' ? `${studentName} · ${dateText}` : dateText;
+  const subtitle = role === 'student' ? dateText : `${studentName} · ${dateText}`;
 
   return (
     <Card>
