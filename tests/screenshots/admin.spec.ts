@@ -1,61 +1,205 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, openTab, pressButton } from '../e2e/pages/account';
+import { expectVisibleText } from '../e2e/pages/fees';
+import { BACKEND_URL_PATTERN } from '../support/browser/device';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
 
-test('batches', async ({ openDevice, t }) => {
-  const { page } = await openDevice(TEST_LOGINS.kavita);
+const { kavita } = TEST_LOGINS;
+const BATCH_CARD_NAME = /^NORCET Morning/;
+
+async function openBatches(page: Page, t: TFunction) {
   await openTab(page, t('common.tabs.Batches'));
-  await expect(page.getByText('NORCET Morning')).toBeVisible();
-  await capture(page, 'batches');
-  await pressButton(page, /^NORCET Morning/);
+  await expect(page.getByRole('button', { name: BATCH_CARD_NAME })).toBeVisible();
+}
+
+async function openBatch(page: Page, t: TFunction) {
+  await openBatches(page, t);
+  await pressButton(page, BATCH_CARD_NAME);
   await expect(page.getByText('Asha Verma')).toBeAttached();
-  await capture(page, 'batch');
+}
+
+async function searchPeople(page: Page, t: TFunction) {
+  await openTab(page, t('common.tabs.People'));
+  await fillField(page, t('admin.people.search'), 'verma');
+  await expect(page.getByRole('button', { name: /^Sunita Verma/ })).toBeVisible();
+}
+
+function selectCourses(page: Page, t: TFunction) {
+  return page.getByRole('radio', { name: t('admin.courses.title') }).click();
+}
+
+/** Sends the institute-wide queries to a collection in which they match no document. */
+function emptyInstituteQueries(page: Page) {
+  const collectionPattern =
+    /(collectionId(?:%22%3A%22|":"))(?:batches|courses|invoices|refunds|users)/g;
+  return page.route(BACKEND_URL_PATTERN, route =>
+    route.fallback({
+      postData: route.request().postData()?.replace(collectionPattern, '$1paymentOrders'),
+    }),
+  );
+}
+
+test('new institute', async ({ openDevice, t }) => {
+  const device = await openDevice(kavita);
+  const { page } = device;
+  await device.closeApp();
+  await emptyInstituteQueries(page);
+  await device.restartApp();
+
+  await openTab(page, t('common.tabs.Batches'));
+  await expectVisibleText(page, t('admin.batches.empty.title'));
+  await capture(page, 'batches-empty');
+  await page
+    .getByRole('button', { name: t('admin.batches.new') })
+    .last()
+    .click();
+  await expectVisibleText(page, t('admin.batches.needsCourse'));
+  await capture(page, 'batch-editor-empty');
+  await pressButton(page, t('common.back'));
+  await selectCourses(page, t);
+  await expectVisibleText(page, t('admin.courses.empty.title'));
+  await capture(page, 'courses-empty');
+  await openTab(page, t('common.tabs.Fees'));
+  await expectVisibleText(page, t('fees.admin.emptyDue'));
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  await capture(page, 'admin-fees-empty');
+  await openTab(page, t('common.tabs.More'));
+  await pressButton(page, t('settings.links.DeletionRequests'));
+  await expectVisibleText(page, t('deletion.admin.hint'));
+  await expect(page.getByText(t('deletion.admin.empty.title')).last()).toBeVisible();
+  await capture(page, 'deletion-requests-empty');
+});
+
+test('batches', async ({ openDevice, t }) => {
+  const { page } = await openDevice(kavita);
+  await openBatches(page, t);
+  await capture(page, 'batches-content');
+  await pressButton(page, t('admin.batches.new'));
+  await pressButton(page, t('admin.batches.save'));
+  await expectVisibleText(page, t('errors.required'));
+  await capture(page, 'batch-editor-invalid');
+  await pressButton(page, t('common.back'));
+
+  await openBatch(page, t);
+  await capture(page, 'batch-content');
   await pressButton(page, t('admin.batches.edit'));
   await expect(page.getByRole('checkbox', { name: 'Meera Nair' })).toBeVisible();
-  await capture(page, 'batch-editor');
+  await capture(page, 'batch-editor-content');
   await pressButton(page, t('common.back'));
   await pressButton(page, t('admin.enrolment.addStudents'));
-  await expect(page.getByText('Nandini Hegde').last()).toBeVisible();
-  await capture(page, 'add-students');
+  await fillField(page, t('admin.people.search'), 'verma');
+  await expect(page.getByRole('button', { name: /Rohan Verma/ })).toBeVisible();
+  await expect(page.getByText(t('admin.bulk.outcomes.enrolled'), { exact: true })).not.toHaveCount(
+    0,
+  );
+  await capture(page, 'add-students-content');
+  await fillField(page, t('admin.people.search'), 'qq');
+  await expectVisibleText(page, t('admin.people.noMatch.title'));
+  await capture(page, 'add-students-empty');
+
   await pressButton(page, t('admin.bulk.title'));
-  await capture(page, 'paste-list');
+  await capture(page, 'paste-list-content');
   await fillField(page, t('admin.bulk.label'), '98765 43210\nRavi, 98765\n6111111111');
   await pressButton(page, t('admin.bulk.action'));
   await expect(page.getByText(t('admin.bulk.needAttention'))).toBeVisible();
-  await capture(page, 'paste-results');
+  await capture(page, 'paste-list-results');
+});
+
+test('empty batch', async ({ backend, openDevice, t }) => {
+  const name = `Bridge course ${test.info().project.name}`;
+  const teacher = await backend.createUser('teacher', { name: 'Yamini Chattopadhyay' });
+  await backend.createBatch({ name, teachers: [teacher] });
+  const { page } = await openDevice(kavita);
+  await openTab(page, t('common.tabs.People'));
+  await fillField(page, t('admin.people.search'), teacher.email);
+  await pressButton(page, new RegExp(teacher.email));
+  const batchRow = page.getByRole('button', { name });
+  await expect(batchRow).toBeVisible();
+  await capture(page, 'person-teacher');
+  await batchRow.click();
+  await expectVisibleText(page, t('admin.batches.noStudents.title'));
+  await capture(page, 'batch-empty');
 });
 
 test('courses', async ({ openDevice, t }) => {
-  const { page } = await openDevice(TEST_LOGINS.kavita);
+  const device = await openDevice(kavita);
+  const { page } = device;
   await openTab(page, t('common.tabs.Batches'));
-  await page.getByRole('radio', { name: t('admin.courses.title') }).click();
+  await selectCourses(page, t);
   const courseRow = page.getByRole('button', { name: /^NORCET complete course/ });
   await expect(courseRow).toBeVisible();
-  await capture(page, 'courses');
+  await capture(page, 'courses-content');
   await courseRow.click();
-  await capture(page, 'course-editor');
+  await capture(page, 'course-editor-content');
+  await device.goOffline();
+  await pressButton(page, t('admin.courses.save'));
+  await expectVisibleText(page, t('errors.offline'));
+  await capture(page, 'course-editor-offline');
 });
 
 test('people', async ({ openDevice, t }) => {
-  const { page } = await openDevice(TEST_LOGINS.kavita);
+  const { page } = await openDevice(kavita);
   await openTab(page, t('common.tabs.People'));
-  await expect(page.getByRole('button', { name: /^Nandini Hegde/ })).toBeVisible();
-  await capture(page, 'people');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  await capture(page, 'people-content');
   await fillField(page, t('admin.people.search'), 'qq');
-  await expect(page.getByText(t('admin.people.noMatch.title'))).toBeVisible();
+  await expectVisibleText(page, t('admin.people.noMatch.title'));
   await capture(page, 'people-empty');
-  await fillField(page, t('admin.people.search'), 'verma');
-  await pressButton(page, /^Asha Verma/);
+  await searchPeople(page, t);
+  await pressButton(page, /^Sunita Verma/);
+  await expect(page.getByRole('button', { name: 'Asha Verma', exact: true })).toBeVisible();
+  await capture(page, 'person-parent');
+  await pressButton(page, 'Asha Verma');
   await expect(page.getByText('NORCET Morning')).toBeVisible();
-  await capture(page, 'person');
+  await capture(page, 'person-student');
   await pressButton(page, new RegExp(`^${t('admin.person.role')}:`));
   await capture(page, 'person-role');
 });
 
-test('batches states', async ({ openDevice, t }) => {
-  await captureLoadStates(await openDevice(TEST_LOGINS.kavita), t, 'batches', {
-    openScreen: page => openTab(page, t('common.tabs.Batches')),
-    reads: /batches/,
+type Step = (page: Page, t: TFunction) => Promise<unknown>;
+
+const LOADED_SCREENS: Record<string, { openParent?: Step; openScreen: Step; reads: RegExp }> = {
+  batches: { openScreen: (page, t) => openTab(page, t('common.tabs.Batches')), reads: /batches/ },
+  courses: { openParent: openBatches, openScreen: selectCourses, reads: /courses/ },
+  batch: {
+    openParent: openBatches,
+    openScreen: page => pressButton(page, BATCH_CARD_NAME),
+    reads: /enrolments/,
+  },
+  'batch-editor': {
+    openParent: openBatches,
+    openScreen: (page, t) => pressButton(page, t('admin.batches.new')),
+    reads: /courses/,
+  },
+  'add-students': {
+    openParent: async (page, t) => {
+      await openBatch(page, t);
+      await pressButton(page, t('admin.enrolment.addStudents'));
+    },
+    openScreen: (page, t) => fillField(page, t('admin.people.search'), 'qq'),
+    reads: /contactDetails/,
+  },
+  people: {
+    openParent: (page, t) => openTab(page, t('common.tabs.People')),
+    openScreen: (page, t) => fillField(page, t('admin.people.search'), 'qq'),
+    reads: /contactDetails/,
+  },
+  person: {
+    openParent: searchPeople,
+    openScreen: page => pressButton(page, /^Sunita Verma/),
+    reads: /users/,
+  },
+};
+
+for (const [name, { openParent, openScreen, reads }] of Object.entries(LOADED_SCREENS)) {
+  test(`${name} states`, async ({ openDevice, t }) => {
+    await captureLoadStates(await openDevice(kavita), t, name, {
+      openParent: async page => openParent?.(page, t),
+      openScreen: page => openScreen(page, t),
+      reads,
+    });
   });
-});
+}

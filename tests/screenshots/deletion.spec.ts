@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { openTab, pressButton } from '../e2e/pages/account';
 import { confirmDialog, expectVisibleText } from '../e2e/pages/fees';
+import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
 
 test('request', async ({ backend, openDevice, t }) => {
@@ -10,11 +11,11 @@ test('request', async ({ backend, openDevice, t }) => {
   await pressButton(page, t('settings.links.Settings'));
   await pressButton(page, t('settings.requestDeletion'));
   await expectVisibleText(page, t('deletion.intro.title'));
-  await capture(page, 'request');
+  await capture(page, 'request-content');
   await pressButton(page, t('deletion.request.action'));
   await confirmDialog(page, t('deletion.request.confirm'));
   await expectVisibleText(page, t('deletion.requested.message'));
-  await capture(page, 'requested');
+  await capture(page, 'request-sent');
   await backend.invokeAs(student, 'withdrawDeletionRequest', {});
 });
 
@@ -24,8 +25,16 @@ test('admin', async ({ openDevice, t }) => {
   await pressButton(page, t('settings.links.DeletionRequests'));
   const deleteButton = page.getByRole('button', { name: `${t('deletion.admin.complete')}:` });
   await expect(deleteButton.first()).toBeVisible();
-  await capture(page, 'requests');
+  await capture(page, 'requests-content');
   await deleteButton.first().click();
   await expect(page.getByRole('dialog')).toBeVisible();
-  await capture(page, 'confirm');
+  await capture(page, 'requests-confirm');
+});
+
+test('admin states', async ({ openDevice, t }) => {
+  await captureLoadStates(await openDevice(TEST_LOGINS.kavita), t, 'requests', {
+    openParent: page => openTab(page, t('common.tabs.More')),
+    openScreen: page => pressButton(page, t('settings.links.DeletionRequests')),
+    reads: /deletionRequestedAt/,
+  });
 });
