@@ -21,7 +21,7 @@ export function transposeKeyRows(text: string): string {
 }
 
 const HEADER_NAME = '(?:q|question|s|answer|ans|key|correct answer|प्रश्न|उत्तर)\\.?(?: ?no\\.?)?';
-const HEADER_ROW = new RegExp(`^${HEADER_NAME}${CELL_GAP}${HEADER_NAME}$`, 'im');
+const HEADER_ROW = new RegExp(`^ ?${HEADER_NAME}${CELL_GAP}${HEADER_NAME}(?:${CELL_GAP})?$`, 'im');
 const KEY_FIRST_ROW = new RegExp(`^(${LETTER_SOURCE})${CELL_GAP}(\\d{1,3})$`, 'gim');
 
 /** Rewrites the cells that were copied from a spreadsheet or a table as a plain key list. */

@@ -19,6 +19,7 @@ const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 /** A regular expression source that matches one option letter. Use it with the `i` flag. */
 export const LETTER_SOURCE = `(?:[बसड]ी|[${LATIN_LETTERS}कखगघङचअबसदए])`;
 export const ROMAN_SOURCE = '(?:iv|vi{0,3}|i{1,3})';
+export const ROMAN_LIST_ITEM = new RegExp(`^\\(?${ROMAN_SOURCE}[.)] `, 'i');
 
 /** `symbol` is a match of LETTER_SOURCE or ROMAN_SOURCE, or a number. */
 export function createLabel(symbol: string, punctuation = ''): Label {

@@ -1,4 +1,4 @@
-import { hasSameStyle, type Label } from './labels';
+import { hasSameStyle, ROMAN_LIST_ITEM, type Label } from './labels';
 import { isField, isInstructionsHeading, type TextLine } from './textLines';
 
 /** One question's options: the indexes of their labelled lines, in order. */
@@ -72,7 +72,9 @@ function isPartOfStem(run: OptionRun, nextRun: OptionRun | undefined, lines: Tex
   return linesBetween.every(
     line =>
       line.kind === 'text' &&
-      (precedesLetters || /^(?:codes?|options?|choose|select|list|column)\b/i.test(line.text)),
+      (precedesLetters ||
+        ROMAN_LIST_ITEM.test(line.text) ||
+        /^(?:codes?|options?|choose|select|list|column)\b/i.test(line.text)),
   );
 }
 

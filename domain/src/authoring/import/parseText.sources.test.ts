@@ -83,6 +83,22 @@ describe('Roman numerals', () => {
     ]);
   });
 
+  it('keeps two lists to match in the question', () => {
+    const stem = 'Match:\nA. Liver\nB. Kidney\ni. Bile\nii. Urine';
+    expect(parse(`1. ${stem}`, '(1) A-i, B-ii', '(2) A-ii, B-i').questions).toMatchObject([
+      { text: stem, options: ['A-i, B-ii', 'A-ii, B-i'] },
+    ]);
+  });
+
+  it('keeps a list in the last option', () => {
+    const { questions } = parse(STEM, '(a) None', '(b) Both of', '(i) Liver', '(ii) Gut', 'Ans: b');
+    expect(questions[0].options).toEqual(['None', 'Both of\n(i) Liver\n(ii) Gut']);
+  });
+
+  it('skips notes below the key', () => {
+    expectLiver(`${STEM}\n${OPTIONS}\nAns: b\n(i) Learn this\n(ii) Asked in 2024`);
+  });
+
   it('keeps a list in the explanation', () => {
     const explanation = 'Bile has:\n(i) Salts\n(ii) Pigments';
     const result = parse(STEM, OPTIONS, 'Ans: b', `Explanation: ${explanation}`, SECOND, 'Ans: a');
@@ -109,6 +125,12 @@ describe('Hindi and bilingual papers', () => {
 
   it('reads Latin letters spelled in Devanagari', () => {
     expectLiver(`${STEM}\n(ए) Spleen\n(बी) Liver\n(सी) Kidney\nउत्तर: बी`);
+  });
+
+  it('reports a Devanagari letter that is a label and an option', () => {
+    expect(parse(STEM, 'a) सी', 'b) डी', 'c) के', 'उत्तर: सी').errors).toMatchObject([
+      { errorCode: 'key_ambiguous' },
+    ]);
   });
 
   it('keeps a translation on its own line', () => {

@@ -1,7 +1,7 @@
 import { MAX_OPTION_COUNT } from '../../tests/types';
 import { createEntry } from './createEntry';
 import type { ListedKey } from './keySections';
-import { hasSameStyle, matchInlineLabels } from './labels';
+import { hasSameStyle, matchInlineLabels, ROMAN_LIST_ITEM } from './labels';
 import type { QuestionBlock } from './questionBlocks';
 import { resolveKey, type KeyResolution, type OptionLabelling } from './resolveKey';
 import { convertRomanKey } from './romanOptions';
@@ -10,7 +10,6 @@ import { hasDevanagari } from './translations';
 import type { EntryErrorCode, ImportEntry } from './types';
 
 const MARKS_SUFFIX = / ?[([]([\d./]{1,6}) marks?[)\]]$/i;
-const ROMAN_LIST_ITEM = /^\(?(?:i{1,3}|iv|vi?)[.)] /i;
 const TICK = /^[✅✓✔☑]\ufe0f? ?| ?(?:[✅✓✔☑]\ufe0f?|\((?:[Cc]orrect(?: [Aa]nswer)?|सही उत्तर)\))$/u;
 const INLINE_QUESTION_NUMBER = / (?:q\.? ?)?\d{1,3}[.)] /i;
 

@@ -75,7 +75,9 @@ function resolveSymbol(
     return resolveIndex(textIndex, options);
   }
   // With the options 2, 4, 6 and 8, the key `2` is the first option's text or the second's label.
-  const isPrintedLabel = labelling === (alphabet === 'digit' ? 'digits' : 'letters');
+  // `सी` is likewise a vitamin or the third label.
+  const isPrintedLabel =
+    alphabet !== 'hindi' && labelling === (alphabet === 'digit' ? 'digits' : 'letters');
   return isPrintedLabel ? resolution : createFailure('key_ambiguous');
 }
 

@@ -1,6 +1,6 @@
-import { createLabel, ROMAN_SOURCE, type LabelMatch } from './labels';
+import { createLabel, ROMAN_LIST_ITEM, ROMAN_SOURCE, type LabelMatch } from './labels';
 import { splitField } from './splitLine';
-import { classifyLine, MAX_LINE_LENGTH, type TextLine } from './textLines';
+import { classifyLine, isField, MAX_LINE_LENGTH, type TextLine } from './textLines';
 
 // Roman numerals usually label the statements of a question, so `classifyLine` reads them as text.
 // They are options only when no other options follow them.
@@ -55,6 +55,21 @@ function labelSegment(segment: TextLine[]): TextLine[] {
   return hasSecondOption ? labelledLines : segment;
 }
 
+function isLetterOption(line: TextLine | undefined): boolean {
+  return line?.kind === 'labelled' && line.number === null;
+}
+
+function canHoldOptions(
+  [firstLine, secondLine]: TextLine[],
+  nextLine: TextLine | undefined,
+): boolean {
+  const isNoteOnField =
+    firstLine && isField(firstLine) && ROMAN_LIST_ITEM.test(secondLine?.text ?? '');
+  // Statements precede a letter or `(1)`, and instructions precede question 1.
+  const precedesList = isLetterOption(nextLine) || nextLine?.number === 1;
+  return !isLetterOption(firstLine) && !isNoteOnField && !precedesList;
+}
+
 export function labelRomanOptions(lines: TextLine[]): TextLine[] {
   const startIndexes = lines.flatMap((line, index) =>
     index === 0 || line.kind !== 'text' ? [index] : [],
@@ -62,10 +77,7 @@ export function labelRomanOptions(lines: TextLine[]): TextLine[] {
   return startIndexes.flatMap((startIndex, index) => {
     const endIndex = startIndexes[index + 1] ?? lines.length;
     const segment = lines.slice(startIndex, endIndex);
-    const nextLine = lines[endIndex];
-    // Statements precede a letter or `(1)`, and instructions precede question 1.
-    const precedesList = nextLine?.number === 1 || (nextLine?.label && nextLine.number === null);
-    return precedesList ? segment : labelSegment(segment);
+    return canHoldOptions(segment, lines[endIndex]) ? labelSegment(segment) : segment;
   });
 }
 
