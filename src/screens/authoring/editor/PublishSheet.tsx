@@ -2,7 +2,7 @@ import { clearUnknownBatch, MINUTE_MS } from '@lamplight/domain';
 import Send from 'lucide-react-native/icons/send';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Sheet } from '../../../components';
+import { Button, Column, ErrorNotice, Sheet, Text } from '../../../components';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { LocalDraft } from '../../../store/drafts/draftStore';
@@ -56,22 +56,26 @@ export function PublishSheet({
       onClose={onClose}
       title={t('authoring.publish.title')}
       footer={
-        <Button
-          fill
-          icon={Send}
-          label={t('authoring.publish.confirm')}
-          isLoading={publish.isPending}
-          onPress={() => publish.run({ draftId, content, otherBatchIds })}
-        />
+        <Column fill gap="sm">
+          <ErrorNotice error={publish.error} />
+          <Button
+            icon={Send}
+            label={t('authoring.publish.confirm')}
+            isLoading={publish.isPending}
+            onPress={() => publish.run({ draftId, content, otherBatchIds })}
+          />
+        </Column>
       }
     >
-      <ErrorNotice error={publish.error} />
       <PublishSummary content={content} currentTime={currentTime} />
       <OtherBatchFields
         batchId={content.batchId}
         selectedIds={otherBatchIds}
         onChange={setOtherBatchIds}
       />
+      <Text variant="caption" color="textSecondary">
+        {t('authoring.publish.note')}
+      </Text>
     </Sheet>
   );
 }

@@ -78,9 +78,6 @@ export function PublishSummary({ content, currentTime }: PublishSummaryProps): R
           subtitle={t(`authoring.reviewPolicies.${content.reviewPolicy}.summary`)}
         />
       </RowGroup>
-      <Text variant="caption" color="textSecondary">
-        {t('authoring.publish.note')}
-      </Text>
     </>
   );
 }

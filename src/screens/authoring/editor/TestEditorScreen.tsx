@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, PillGroup, Screen, ScreenHeader } from '../../../components';
@@ -101,7 +100,6 @@ function TestEditor({ draft, initialTab, publish, discard }: TestEditorProps): R
             <Button
               variant="secondary"
               fill
-              icon={Plus}
               label={t('authoring.editor.addQuestion')}
               onPress={() => openQuestion(addQuestion())}
             />
