@@ -1,7 +1,12 @@
 import { FUNCTIONS_REGION } from '@lamplight/domain';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseClient {
@@ -18,7 +23,10 @@ export function createFirebaseClient(
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    // The default cache keeps documents after their listeners stop, and so after sign-out.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }
