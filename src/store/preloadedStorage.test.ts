@@ -34,6 +34,14 @@ it('loads when an entry cannot be read', async () => {
   expect((await preloadStorage(deviceStorage, 'app/')).getItem('x')).toBeNull();
 });
 
+it('loads when the keys cannot be listed', async () => {
+  const deviceStorage = {
+    ...createMemoryStorage({ 'app/x': '1' }),
+    getAllKeys: () => Promise.reject(new Error('corrupt database')),
+  };
+  expect((await preloadStorage(deviceStorage, 'app/')).getItem('x')).toBeNull();
+});
+
 it('starts a store from its initial state when the stored JSON is corrupt', async () => {
   const storage = await preloadStorage(createMemoryStorage({ 'app/counter': '{"state":' }), 'app/');
   const store = createPersistedStore(storage, {

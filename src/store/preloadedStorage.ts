@@ -14,8 +14,9 @@ export async function preloadStorage(
   keyPrefix: string,
 ): Promise<PreloadedStorage> {
   const values = new Map<string, string | null>();
-  const storedKeys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
-  // An unreadable entry must not block start-up: its store starts from the initial state.
+  // Unreadable storage must not block start-up: a store without its entry has the initial state.
+  const allKeys = await storage.getAllKeys().catch(() => []);
+  const storedKeys = allKeys.filter(key => key.startsWith(keyPrefix));
   await Promise.allSettled(
     storedKeys.map(async key => values.set(key, await storage.getItem(key))),
   );
