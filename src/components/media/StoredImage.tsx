@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@lamplight/domain';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -11,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { getLoadedData } from '../../hooks/loadState';
-import { useServices } from '../../hooks/useAppScope';
+import { useIsOnline, useServices } from '../../hooks/useAppScope';
 import { useFetch } from '../../hooks/useFetch';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Icon } from '../Icon';
@@ -45,6 +45,7 @@ export function StoredImage({
   const { colors } = useTheme();
   const styles = useStyles();
   const { fileStore, mediaStore } = useServices();
+  const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -60,6 +61,12 @@ export function StoredImage({
   const uri = getLoadedData(uriState);
   const isReady = typeof uri === 'string' && uri !== failedUri;
   const hasFailed = !isReady && uriState.status !== 'loading';
+
+  useEffect(() => {
+    if (isOnline) {
+      setFailedUri(null);
+    }
+  }, [isOnline]);
 
   function retryLoad(): void {
     setFailedUri(null);

@@ -19,3 +19,8 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: timer => clearInterval(timer),
 });
+
+// react-query notifies its hooks from a timer, which no act() of a test covers.
+require('@tanstack/react-query').notifyManager.setNotifyFunction(notify =>
+  require('@testing-library/react-native/pure').act(notify),
+);
