@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { LoadState } from '../hooks/loadState';
 import { translateError } from '../i18n/translateError';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ListRow } from './ListRow';
 import { LoadingRegion, RowSkeleton } from './Skeleton';
@@ -28,6 +29,19 @@ function hasContent<Data>(data: Data): data is NonNullable<Data> {
   return Array.isArray(data) ? data.length > 0 : data !== null && data !== undefined;
 }
 
+/** An icon leaves a narrow row more width for its text than a label does. */
+function CompactAction({
+  label,
+  icon,
+  onPress,
+}: NonNullable<EmptyStateProps['action']>): ReactNode {
+  return icon ? (
+    <IconButton icon={icon} accessibilityLabel={label} onPress={onPress} />
+  ) : (
+    <Button variant="text" label={label} onPress={onPress} />
+  );
+}
+
 function Placeholder({ isCompact, ...props }: EmptyStateProps & { isCompact: boolean }): ReactNode {
   if (!isCompact) {
     return <EmptyState {...props} />;
@@ -39,7 +53,7 @@ function Placeholder({ isCompact, ...props }: EmptyStateProps & { isCompact: boo
       tone={tone ?? 'neutral'}
       title={title}
       subtitle={message}
-      action={action && <Button variant="text" label={action.label} onPress={action.onPress} />}
+      action={action && <CompactAction {...action} />}
     />
   );
 }
