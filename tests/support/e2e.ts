@@ -12,9 +12,9 @@ import { createDevice, type Device } from './browser/device';
 
 export { expect, waitUntil, type Device };
 
-/** Opens the app on a new device, signed in as `user`, or signed out without one. */
+/** Opens the app on a new device: signed out without `user`, and on Home if `user` has a role. */
 export type OpenDevice = (
-  user?: { id: string } | null,
+  user?: { id: string; role?: string } | null,
   options?: BrowserContextOptions,
 ) => Promise<Device>;
 
@@ -60,6 +60,9 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
       await device.restartApp();
       if (user) {
         await device.switchUser(user);
+      }
+      if (user?.role) {
+        await device.waitForHome();
       }
       return device;
     });

@@ -26,7 +26,7 @@ export async function captureLoadStates(
   const { page } = device;
 
   async function prepareScreen(): Promise<void> {
-    await expect(page.getByRole('tablist')).toBeVisible();
+    await device.waitForHome();
     await openParent?.(page);
   }
 

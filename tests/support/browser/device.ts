@@ -1,15 +1,24 @@
 import type { BrowserContext, Page, Route } from '@playwright/test';
 import { switchOffline } from '../../../dev/preview/phoneControls';
+import { resources } from '../../../src/locales';
 import { trackChannels } from './trackChannels';
 
 /** The emulators and the fakes, as the preview addresses them. */
 export const BACKEND_URL_PATTERN = /^http:\/\/\w+\.localhost:/;
+
+const LOADING_LABEL = new RegExp(
+  Object.values(resources)
+    .map(({ translation }) => translation.common.loading)
+    .join('|'),
+);
 
 /** One phone: a browser context with its own storage and sign-in. */
 export interface Device {
   page: Page;
   /** `null` signs out. */
   switchUser(user: { id: string } | null): Promise<void>;
+  /** Waits until Home has no skeleton. A tap misses a control that moves while it is pressed. */
+  waitForHome(): Promise<void>;
   /** Also works while the app is closed, and lasts through a restart. */
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
@@ -43,6 +52,13 @@ export async function createDevice(context: BrowserContext, previewUrl: string):
   return {
     page,
     switchUser: user => page.evaluate(userId => window.switchUser(userId), user?.id ?? null),
+    async waitForHome() {
+      await page.getByRole('tablist').waitFor();
+      await page
+        .getByRole('progressbar', { name: LOADING_LABEL })
+        .first()
+        .waitFor({ state: 'detached' });
+    },
     async goOffline() {
       await page.evaluate(switchOffline, true);
       // The switch cuts fetch and XMLHttpRequest. This also cuts images and videos.
