@@ -65,6 +65,13 @@ describe('saveMaterial', () => {
     ]);
   });
 
+  it("removes a deleted teacher's replaced file from the institute's directory", async () => {
+    await saveMaterial();
+    await backend.firestore.doc('materials/a').update({ authorId: '' });
+    await saveMaterial({ content: SECOND_FILE }, await createColleague());
+    expect(backend.mediaRemover.removeDirectory).toHaveBeenCalledWith('institute/materials/v1/');
+  });
+
   it('corrects the title in notifications after a rename', async () => {
     await saveMaterial();
     await saveMaterial({ title: 'Digitalis', content: null });

@@ -9,6 +9,7 @@ import {
 import { warn } from 'firebase-functions/logger';
 import { findDocument, getDocument, type Stored } from '../common/documents';
 import type { CallableHandler } from '../common/types';
+import { getMediaDirectory } from '../deletion/institute';
 import type { Dependencies } from '../dependencies';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { reviseNotifications, withdrawNotifications } from '../notifications/feedItems';
@@ -33,7 +34,7 @@ async function removeFile({ mediaRemover }: Dependencies, material: Material): P
   if (material.url !== null) {
     // The change is already committed, so a leftover file must not fail the request.
     await mediaRemover
-      .removeDirectory(`users/${material.authorId}/materials/${material.contentId}/`)
+      .removeDirectory(`${getMediaDirectory(material.authorId)}materials/${material.contentId}/`)
       .catch(error => warn(`the file of material ${material.id} was not removed`, error));
   }
 }
