@@ -156,6 +156,11 @@ describe('submitting', () => {
     expect(await getSubmission()).toEqual(original);
   });
 
+  it('rejects pages for a deleted assignment with not_found', async () => {
+    await deleteAssignment();
+    await expectErrorCode((await signInSubmitter())('r1'), 'not_found');
+  });
+
   it('rejects a new revision after grading with submission_graded', async () => {
     await addSubmission();
     await gradeSubmission();

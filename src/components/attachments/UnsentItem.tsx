@@ -1,4 +1,4 @@
-import { AppError } from '@lamplight/domain';
+import { AppError, type ErrorCode } from '@lamplight/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -19,6 +19,9 @@ import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
+
+/** Every later attempt fails in the same way. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['submission_graded', 'not_found'];
 
 function useConfirmedDiscard(itemId: string): () => Promise<void> {
   const { t } = useTranslation();
@@ -61,8 +64,7 @@ function FailureActions({
           label={t('common.discard.confirm')}
           onPress={confirmDiscard}
         />
-        {/* A graded submission refuses every later attempt too. */}
-        {failure.code !== 'submission_graded' && (
+        {!PERMANENT_ERROR_CODES.includes(failure.code) && (
           <Button
             fill
             variant="strong"

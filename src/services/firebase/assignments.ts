@@ -1,6 +1,7 @@
 import {
   AppError,
   getSubmissionId,
+  hasErrorCode,
   MAX_FILTER_VALUE_COUNT,
   splitIntoChunks,
   type Assignment,
@@ -26,7 +27,13 @@ import { switchSubscription } from '../switchSubscription';
 import { createBatchService } from './batches';
 import type { FirebaseClient } from './client';
 import { mapErrors } from './errors';
-import { fetchDocuments, subscribeToDocument, subscribeInBatches, subscribeToQuery } from './reads';
+import {
+  fetchDocument,
+  fetchDocuments,
+  subscribeInBatches,
+  subscribeToDocument,
+  subscribeToQuery,
+} from './reads';
 import { setDocumentOnce } from './writes';
 
 export interface AssignmentFilter {
@@ -53,7 +60,10 @@ export interface AssignmentService {
     maxCount: number,
   ): Subscription<StudentAssignment[]>;
   subscribeToSubmission(submissionId: string): Subscription<Submission | null>;
-  /** Idempotent for one `revisionId`. Rejects with `submission_graded` after grading. */
+  /**
+   * Idempotent for one `revisionId`. Rejects with `submission_graded` after grading, and with
+   * `not_found` when the assignment is deleted.
+   */
   submitPages(submission: NewSubmission): Promise<void>;
 
   // For the batch's teachers. Submissions are ordered oldest first.
@@ -121,6 +131,14 @@ export function createAssignmentService(client: FirebaseClient): AssignmentServi
     );
   }
 
+  /** The rules refuse a submission to a deleted assignment as `permission_denied`. */
+  async function rejectSubmission(error: unknown, assignmentId: string): Promise<never> {
+    const isDeleted =
+      hasErrorCode(error, 'permission_denied') &&
+      (await fetchDocument(doc(firestore, 'assignments', assignmentId))) === null;
+    throw isDeleted ? new AppError('not_found', `assignment ${assignmentId} is deleted`) : error;
+  }
+
   return {
     subscribeToAssignments,
 
@@ -157,7 +175,7 @@ export function createAssignmentService(client: FirebaseClient): AssignmentServi
           }
           return revisionId === submission.revisionId;
         },
-      );
+      ).catch(error => rejectSubmission(error, submission.assignmentId));
     },
 
     subscribeToSubmissions: (assignment, status, maxCount) =>
