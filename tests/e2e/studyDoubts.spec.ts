@@ -8,7 +8,7 @@ async function askDoubt(page, text: string) {
   await openTab(page, 'Doubts');
   await pressButton(page, 'Ask a doubt');
   await pickPhotos(page, 'Camera');
-  await expectText(page, 'Photo');
+  await expectText(page, 'Check that every word is easy to read.');
   await pressButton(page, 'Subject: Select');
   await chooseRadio(page, 'Pharmacology');
   await fillField(page, "What's unclear? (optional)", text);
@@ -54,6 +54,7 @@ test('a follow-up with a photo reopens a doubt, and the student closes it', asyn
 
   await pressButton(page, 'Add a photo');
   await pickPhotos(page, 'Gallery');
+  await expectText(page, 'Photo');
   await pressButton(page, 'Send reply');
   await pressButton(page, "I've worked it out, close it");
   await expectText(page, 'This doubt is closed. Reply to reopen it.');

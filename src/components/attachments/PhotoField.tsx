@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Attachment } from '../../store/outbox';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -33,7 +34,7 @@ export function PhotoList({ draft }: { draft: PhotoDraft }): ReactNode {
           url={url}
           localPath={file?.path}
           accessibilityLabel={name}
-          style={styles.preview}
+          style={styles.thumbnail}
         />
         <Text variant="label" fill>
           {name}
@@ -70,6 +71,31 @@ export function PhotoList({ draft }: { draft: PhotoDraft }): ReactNode {
   });
 }
 
+/** A form's only photo, large enough to check that it is legible. */
+function PhotoPreview({ photo, onRemove }: { photo: Attachment; onRemove: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = t('material.attachments.photo');
+
+  return (
+    <Card gap="xs" style={styles.previewCard}>
+      <StoredImage url={photo.url} localPath={photo.file?.path} accessibilityLabel={name} />
+      <Row style={styles.previewCaption}>
+        <Text variant="caption" color="textSecondary" fill>
+          {t('material.attachments.checkLegible')}
+        </Text>
+        <IconButton
+          icon={Trash2}
+          shape="plain"
+          tone="error"
+          accessibilityLabel={t('material.attachments.remove', { name })}
+          onPress={onRemove}
+        />
+      </Row>
+    </Card>
+  );
+}
+
 interface PhotoFieldProps extends FieldProps {
   draft: PhotoDraft;
   /** Shown above the buttons until a photo is added. */
@@ -80,12 +106,17 @@ export function PhotoField({ draft, prompt, ...fieldProps }: PhotoFieldProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { run: pickPhotos, isPending } = draft.pickAction;
-  const isEmpty = draft.attachments.length === 0;
+  const [firstPhoto] = draft.attachments;
+  const isEmpty = firstPhoto === undefined;
 
   return (
     <Field {...fieldProps}>
       <Column gap="sm">
-        <PhotoList draft={draft} />
+        {draft.maxCount === 1 && firstPhoto ? (
+          <PhotoPreview photo={firstPhoto} onRemove={() => draft.removeAt(0)} />
+        ) : (
+          <PhotoList draft={draft} />
+        )}
         {!draft.isFull && (
           <Column style={[styles.picker, Boolean(fieldProps.error) && styles.invalid]}>
             {isEmpty && (
@@ -123,7 +154,9 @@ export function PhotoField({ draft, prompt, ...fieldProps }: PhotoFieldProps): R
 
 const useStyles = createThemedStyles(colors => ({
   photoRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
-  preview: { width: 64, height: 80 },
+  thumbnail: { width: 64, height: 80 },
+  previewCard: { padding: spacing.sm },
+  previewCaption: { paddingLeft: spacing.sm },
   picker: {
     padding: spacing.lg,
     borderRadius: radii.card,

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  CardSkeleton,
   IconButton,
   ItemList,
   PillGroup,
@@ -12,6 +11,7 @@ import {
   ScreenHeader,
   type EmptyStateProps,
 } from '../../components';
+import { TextCardSkeleton } from '../../components/study/TextCardSkeleton';
 import { useProfile } from '../../hooks/useUserScope';
 import type { ScreenProps } from '../../navigation/types';
 import { AnnouncementCard } from './AnnouncementCard';
@@ -74,7 +74,7 @@ export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>
     >
       <ItemList
         {...announcements}
-        skeleton={<CardSkeleton count={3} />}
+        skeleton={<TextCardSkeleton />}
         renderItem={announcement => <AnnouncementCard announcement={announcement} />}
         empty={empty}
       />

@@ -27,6 +27,12 @@ export function DoubtInbox(): ReactNode {
     doubts.subscribeToInbox(filter, maxCount),
   );
 
+  function clearFilters(): void {
+    setStatus('open');
+    setBatchId(null);
+    setSubject(null);
+  }
+
   const empty: EmptyStateProps =
     status === 'open' && batchId === null && subject === null
       ? {
@@ -39,6 +45,7 @@ export function DoubtInbox(): ReactNode {
           icon: SearchX,
           title: t('doubts.inbox.noMatchTitle'),
           message: t('doubts.inbox.noMatchMessage'),
+          action: { label: t('doubts.inbox.clearFilters'), onPress: clearFilters },
         };
 
   return (

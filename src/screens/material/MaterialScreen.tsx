@@ -94,7 +94,11 @@ function CourseLibrary({ courseId, onChangeCourse }: CourseLibraryProps): ReactN
         key={`${courseId}/${view}/${searchText}`}
         state={state}
         header={unsentItems.length > 0 && <UnsentMaterials items={unsentItems} />}
-        empty={getEmptyState()}
+        empty={
+          unsentItems.length > 0 && view === 'subjects' && searchText === ''
+            ? null
+            : getEmptyState()
+        }
         getItemType={row => row.type}
         renderItem={row =>
           row.type === 'subject' ? (

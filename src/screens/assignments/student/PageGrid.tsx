@@ -28,4 +28,7 @@ export function PageGrid({ pages }: { pages: Attachment[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ cell: { width: '31%' }, page: { aspectRatio: 3 / 4 } });
+const styles = StyleSheet.create({
+  cell: { flexBasis: '30%', flexGrow: 1, maxWidth: '32%' },
+  page: { aspectRatio: 3 / 4 },
+});

@@ -84,7 +84,16 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
         />
         {unsentItem && <UnsentSubmission item={unsentItem} />}
         <Instructions text={assignment.instructions} />
-        {isEditing && isOverdue && <Notice tone="accent" message={t('assignments.lateWarning')} />}
+        {isEditing && isOverdue && (
+          <Notice
+            tone="accent"
+            message={t(
+              submission && !submission.late
+                ? 'assignments.lateResubmission'
+                : 'assignments.lateWarning',
+            )}
+          />
+        )}
         {isEditing && (
           <PhotoField
             draft={pageDraft}

@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  CardSkeleton,
   ItemList,
   PillGroup,
   Row,
@@ -20,6 +19,7 @@ import {
   ScreenHeader,
   Text,
 } from '../../../components';
+import { TextCardSkeleton } from '../../../components/study/TextCardSkeleton';
 import { mapLoadState } from '../../../hooks/loadState';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useOutboxItems } from '../../../hooks/useOutbox';
@@ -105,7 +105,7 @@ export function StudentAssignments(): ReactNode {
             <Button variant="text" label={t('assignments.showOlder')} onPress={page.loadMore} />
           )
         }
-        skeleton={<CardSkeleton count={3} />}
+        skeleton={<TextCardSkeleton />}
         header={
           unsentItems.length > 0 &&
           unsentItems.map(item => <UnsentSubmission key={item.id} item={item} />)

@@ -19,6 +19,7 @@ import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import { Instructions } from '../Instructions';
 import { useAssignment, useSubmission } from '../useAssignment';
 import { PageViewer } from './PageViewer';
 import { useGradeForm } from './useGradeForm';
@@ -102,6 +103,7 @@ function GradingView({ assignment, submission }: GradingViewProps): ReactNode {
           label={t('assignments.grading.feedback')}
           multiline
         />
+        <Instructions text={assignment.instructions} />
       </ScrollContent>
     </Screen>
   );

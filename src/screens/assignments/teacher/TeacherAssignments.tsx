@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Card,
-  CardSkeleton,
   IconButton,
   ItemList,
   PillGroup,
@@ -16,6 +15,7 @@ import {
   ScreenHeader,
   Text,
 } from '../../../components';
+import { TextCardSkeleton } from '../../../components/study/TextCardSkeleton';
 import { useServices } from '../../../hooks/useAppScope';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { useOwnBatches } from '../../../hooks/useOwnBatches';
@@ -127,7 +127,7 @@ export function TeacherAssignments(): ReactNode {
     >
       <ItemList
         {...page}
-        skeleton={<CardSkeleton count={3} />}
+        skeleton={<TextCardSkeleton />}
         empty={{
           icon: NotebookPen,
           title: t('assignments.empty.teacher.title'),
