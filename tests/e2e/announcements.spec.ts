@@ -4,6 +4,7 @@ import { expect, test } from '../support/e2e';
 import { createLinkedParent } from '../support/parentFactory';
 import { createUniqueId } from '../support/testProject';
 import { getVisibleText } from './pages/messaging';
+import { pressShortcut } from './pages/study';
 
 async function postAnnouncement(page: Page, title: string): Promise<void> {
   await page.getByRole('radio', { name: 'Exam date' }).click();
@@ -35,7 +36,7 @@ test("a teacher's announcement appears on the student's Home", async ({ backend,
   await expect(getVisibleText(studentPage, 'No announcements yet')).toBeVisible();
   const { page } = await openDevice(teacher);
 
-  await page.getByRole('button', { name: 'New announcement' }).click();
+  await pressShortcut(page, 'New announcement');
   await postAnnouncement(page, 'Prelims on Sunday');
 
   await studentPage.getByRole('button', { name: 'Prelims on Sunday, Exam date' }).click();
@@ -64,7 +65,7 @@ test("an admin's announcement reaches a parent of the chosen batch", async ({
 test('the category filter hides other announcements', async ({ backend, openDevice }) => {
   const { student } = await createPostedAnnouncement(backend);
   const { page } = await openDevice(student);
-  await page.getByRole('button', { name: 'See all: Announcements' }).click();
+  await pressShortcut(page, 'See all: Announcements');
 
   await page.getByRole('radio', { name: 'Exam date' }).click();
 

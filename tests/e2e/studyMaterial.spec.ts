@@ -9,6 +9,7 @@ import {
   getMediaControls,
   openMaterial,
   openNotification,
+  pressShortcut,
 } from './pages/study';
 
 function choosePdf(page, buttonName: string, pageCount: number) {
@@ -20,7 +21,7 @@ function choosePdf(page, buttonName: string, pageCount: number) {
 }
 
 async function startNewMaterial(page, typeName: string) {
-  await pressButton(page, 'Material');
+  await pressShortcut(page, 'Material');
   await page.getByRole('button', { name: 'Add material' }).first().click();
   await chooseRadio(page, typeName);
   await fillField(page, 'Subject', 'Pharmacology');
@@ -94,7 +95,7 @@ test("a note is found by search, and shows the teacher's HTML as text", async ({
   await waitForFeedItems(backend, student);
 
   const { page } = await openDevice(student);
-  await pressButton(page, 'Material');
+  await pressShortcut(page, 'Material');
   await fillField(page, 'Search notes, PDFs and videos', 'safety digox');
   await pressButton(page, /^Digoxin, /);
   await expect(page.frameLocator('iframe').getByRole('heading')).toHaveText(
