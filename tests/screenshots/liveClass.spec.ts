@@ -59,13 +59,14 @@ test('from the waiting room to the recording', async ({ backend, openDevice, t }
   const { page } = await openDevice(student);
   await pressButton(page, t('classes.actions.wait'));
   await expect(getVisibleText(page, t('classes.live.notStartedHint'))).toBeVisible();
-  await capture(page, 'room-waiting-room');
+  await capture(page, 'room-waiting');
 
   const { page: hostPage } = await openDevice(teacher);
   await expect(hostPage.getByRole('button', { name: t('classes.actions.start') })).toBeVisible();
   await pressButton(hostPage, t('classes.actions.start'));
   await expect(getVisibleText(hostPage, t('classes.host.hands.emptyTitle'))).toBeVisible();
   await capture(hostPage, 'host-empty');
+  await expect(getVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
   await pressButton(page, t('classes.hand.raise'));
   await pressButton(hostPage, `${t('classes.host.unmute')}: ${student.name}`);
   await expect(page.getByRole('dialog')).toBeVisible();

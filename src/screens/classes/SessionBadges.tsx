@@ -8,6 +8,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import type { ColorName, Tone } from '../../theme';
 
 const COUNTDOWN_TICK_MS = 15 * SECOND_MS;
+const LATE_THRESHOLD_MS = 5 * MINUTE_MS;
 
 export function LiveBadge({ suffix }: { suffix?: string }): ReactNode {
   const { t } = useTranslation();
@@ -18,11 +19,14 @@ export function CountdownBadge({ startAt, tone }: { startAt: number; tone: Tone 
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const remainingMs = startAt - useServerTime(COUNTDOWN_TICK_MS);
-  const label =
-    remainingMs < MINUTE_MS
-      ? t('classes.startingNow')
-      : t('classes.startsIn', { duration: formatDuration(remainingMs) });
-  return <Badge tone={tone} label={label} />;
+
+  function getLabel(): string {
+    if (remainingMs >= MINUTE_MS) {
+      return t('classes.startsIn', { duration: formatDuration(remainingMs) });
+    }
+    return t(remainingMs > -LATE_THRESHOLD_MS ? 'classes.startingNow' : 'classes.runningLate');
+  }
+  return <Badge tone={tone} label={getLabel()} />;
 }
 
 interface ParticipantCountProps {

@@ -16,8 +16,10 @@ import {
   ListRow,
   ProgressBar,
   Row,
+  RowSkeleton,
   Screen,
   ScreenHeader,
+  Skeleton,
   StatRow,
   Text,
 } from '../../../components';
@@ -29,7 +31,10 @@ import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { usePagedSubscription } from '../../../hooks/useSubscription';
 import { useProfile } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
+import { radii } from '../../../theme';
 import { describeAttendance } from './describeAttendance';
+
+const TOTALS_SKELETON_HEIGHT = 164;
 
 function TotalsCard({ totals }: { totals: AttendanceTotals }): ReactNode {
   const { t } = useTranslation();
@@ -121,6 +126,14 @@ export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactNod
               </Text>
             </>
           )
+        }
+        skeleton={
+          <>
+            {totals === undefined && (
+              <Skeleton height={TOTALS_SKELETON_HEIGHT} radius={radii.feature} />
+            )}
+            <RowSkeleton count={4} />
+          </>
         }
         renderItem={item => <HistoryRow attendance={item} />}
         empty={{

@@ -77,6 +77,7 @@ describe('a student whose hand is raised', () => {
     const store = createStore(() => ({ status: 'connected', participants }));
     const setTrackEnabled = jest.fn(async () => undefined);
     const connection = { ...store, setTrackEnabled, leave: jest.fn() };
+    const sendHeartbeat = jest.fn(async () => undefined);
     const lowerHand = jest.fn(async () => undefined);
     const renderResult = await renderWithServices(<ActiveClass session={SESSION} />, {
       services: {
@@ -88,16 +89,27 @@ describe('a student whose hand is raised', () => {
         },
         attendance: {
           subscribeToOwnAttendance: () => createConstantSubscription(null),
-          sendHeartbeat: async () => undefined,
+          sendHeartbeat,
           recordLeave: async () => undefined,
         },
       },
     });
     await screen.findByRole('button', { name: 'Lower hand' });
-    return { ...renderResult, store, lowerHand, setTrackEnabled };
+    return { ...renderResult, store, lowerHand, sendHeartbeat, setTrackEnabled };
   }
 
   const SPEAKER = { id: 'asha', isHost: false, tracks: { microphone: true } };
+
+  it('sends no heartbeat straight after joining', async () => {
+    expect((await renderAsStudent()).sendHeartbeat).not.toHaveBeenCalled();
+  });
+
+  it('sends a heartbeat as soon as the room reconnects', async () => {
+    const { store, sendHeartbeat } = await renderAsStudent();
+    act(() => store.setState({ status: 'reconnecting' }));
+    act(() => store.setState({ status: 'connected' }));
+    expect(sendHeartbeat).toHaveBeenCalledTimes(1);
+  });
 
   it('stays in the queue when the room disconnects', async () => {
     const { store, lowerHand } = await renderAsStudent();

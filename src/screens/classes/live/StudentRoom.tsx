@@ -127,28 +127,30 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
         </>
       }
     >
-      <ScrollContent>
-        <Row gap="md">
-          <Avatar name={session.teacherName} />
-          <Column gap="none" fill>
-            <Text variant="label">{session.teacherName}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`classes.live.hostActivity.${getHostActivity(host)}`)}
-            </Text>
-          </Column>
-          {fullScreenButton}
-        </Row>
-        {otherSpeakers.map(({ id, name }) => (
-          <IconLabel
-            key={id}
-            icon={Mic}
-            color="success"
-            label={t('classes.live.speaker', { name })}
-          />
-        ))}
-        <QuestionCard state={isSpeaking ? 'speaking' : hand.state} />
-        {attendance && <AttendanceProgress session={session} attendance={attendance} />}
-      </ScrollContent>
+      {!isFullScreen && (
+        <ScrollContent>
+          <Row gap="md">
+            <Avatar name={session.teacherName} />
+            <Column gap="none" fill>
+              <Text variant="label">{session.teacherName}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`classes.live.hostActivity.${getHostActivity(host)}`)}
+              </Text>
+            </Column>
+            {fullScreenButton}
+          </Row>
+          {otherSpeakers.map(({ id, name }) => (
+            <IconLabel
+              key={id}
+              icon={Mic}
+              color="success"
+              label={t('classes.live.speaker', { name })}
+            />
+          ))}
+          <QuestionCard state={isSpeaking ? 'speaking' : hand.state} />
+          {attendance && <AttendanceProgress session={session} attendance={attendance} />}
+        </ScrollContent>
+      )}
       <UnmuteInvitation
         isVisible={isConnected && self?.isInvitedToUnmute === true}
         teacherName={session.teacherName}

@@ -1,5 +1,5 @@
 import { hasErrorCode, HEARTBEAT_INTERVAL_MS } from '@lamplight/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useUserScope } from '../../../hooks/useUserScope';
 
@@ -19,9 +19,13 @@ export function useHeartbeat(options: HeartbeatOptions): void {
   const { services, userId, connectionStore } = useUserScope();
   const { isOnline, isForeground } = useStore(connectionStore);
   const onRoomFull = useEffectEvent(options.onRoomFull);
+  const isFirstRunRef = useRef(true);
 
   // Timers stop in the background, so a change of isForeground also sends a heartbeat at once.
   useEffect(() => {
+    // joinSession has just written lastSeenAt.
+    const hasJustJoined = isFirstRunRef.current;
+    isFirstRunRef.current = false;
     if (!isConnected || !isOnline) {
       return undefined;
     }
@@ -38,7 +42,9 @@ export function useHeartbeat(options: HeartbeatOptions): void {
         // The next heartbeat retries after any other failure.
         .catch(error => isActive && hasErrorCode(error, 'room_full') && onRoomFull());
     }
-    sendHeartbeat();
+    if (!hasJustJoined) {
+      sendHeartbeat();
+    }
     const intervalId = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     return () => {
       isActive = false;

@@ -4,9 +4,10 @@ import {
   type ClassSchedule,
   type SessionClash,
 } from '@lamplight/domain';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useRef, type ReactNode } from 'react';
+import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button, Screen, ScreenHeader, ScrollContent } from '../../../components';
 import { getLoadedData } from '../../../hooks/loadState';
 import { useAction } from '../../../hooks/useAction';
@@ -36,6 +37,7 @@ export function ClassFormScreen(props: ClassFormScreenProps): ReactNode {
   const { form, startTimes, editedSessionIds = [] } = props;
   const { t } = useTranslation();
   const { callFunction } = useServices();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [batchId, durationMin] = useWatch({
     control: form.control,
     name: ['batchId', 'durationMin'],
@@ -83,6 +85,13 @@ export function ClassFormScreen(props: ClassFormScreenProps): ReactNode {
     }
   });
 
+  // The form focuses only an invalid text field, and the batch field can be scrolled out of view.
+  function revealBatchError(errors: FieldErrors<ClassSchedule>): void {
+    if (errors.batchId) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={props.title} subtitle={props.subtitle} />}
@@ -91,11 +100,11 @@ export function ClassFormScreen(props: ClassFormScreenProps): ReactNode {
           fill
           label={props.submitLabel}
           isLoading={submit.isPending || save.isPending}
-          onPress={form.handleSubmit(submit.run)}
+          onPress={form.handleSubmit(submit.run, revealBatchError)}
         />
       }
     >
-      <ScrollContent gap="lg">
+      <ScrollContent ref={scrollRef} gap="lg">
         {props.children}
         <ClashNotice clashes={clashes} />
         {isCountValid && startTimes.length > 1 && (
