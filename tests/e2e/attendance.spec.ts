@@ -1,4 +1,4 @@
-import { startClass } from '../support/classFactory';
+import { recordClass } from '../support/classFactory';
 import { expect, test } from '../support/e2e';
 import { createLinkedParent } from '../support/parentFactory';
 import { pressButton } from './pages/account';
@@ -7,8 +7,7 @@ import { getVisibleText } from './pages/classes';
 test('shows a parent the class that their ward missed', async ({ backend, openDevice }) => {
   const classroom = await backend.createClassroom();
   const { parent } = await createLinkedParent(backend, [classroom.student]);
-  const { id } = await startClass(backend, classroom);
-  await backend.invokeAs(classroom.teacher, 'endSession', { sessionId: id });
+  await recordClass(backend, classroom);
 
   const { page } = await openDevice(parent);
   await pressButton(page, /^Class attendance/);

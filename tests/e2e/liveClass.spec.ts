@@ -42,6 +42,7 @@ test("acceptance 3: a raised hand enters the teacher's queue, and the button res
   const { page: teacherPage } = await openDevice(classroom.teacher);
   const { page: studentPage } = await openDevice(classroom.student);
   await pressButton(teacherPage, 'Start class');
+  await expect(getVisibleText(teacherPage, 'No raised hands')).toBeVisible();
   await openTab(studentPage, 'Classes');
   await choosePill(studentPage, 'Live now 1');
   await pressButton(studentPage, 'Join class');

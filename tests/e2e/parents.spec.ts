@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Backend } from '../support/backend';
 import { expect, test } from '../support/e2e';
+import { waitForFeedItems } from '../support/messaging';
 import { createLinkedParent } from '../support/parentFactory';
 import { buildAnswers, createRankedTest } from '../support/performanceFactory';
 import { createUniqueId } from '../support/testProject';
@@ -49,6 +50,7 @@ test("acceptance 9: a parent enters a link code, sees the ward's scores and mess
   const { admin, teacher, ward } = await createWardWithResult(backend);
   const { page: adminPage } = await openDevice(admin);
   await openPerson(adminPage, ward.email);
+  await expect(getVisibleText(adminPage, 'No parent is linked')).toBeVisible();
   await pressButton(adminPage, 'Issue link code');
   const code = await adminPage.getByText(/^[2-9A-Z]{4} [2-9A-Z]{4}$/).innerText();
 
@@ -61,6 +63,7 @@ test("acceptance 9: a parent enters a link code, sees the ward's scores and mess
   await expect(page.getByRole('group', { name: 'Rank of 2: 2' })).toBeVisible();
   await page.getByRole('button', { name: 'Meera Nair' }).click();
   await sendMessage(page, 'How is Nila doing?');
+  await waitForFeedItems(backend, teacher);
 
   const { page: teacherPage } = await openDevice(teacher);
   await openChatInbox(teacherPage);

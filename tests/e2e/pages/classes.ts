@@ -35,8 +35,8 @@ export function pressDialogButton(page: Page, name: string): Promise<void> {
   return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
-/** Enters the live class from Home, as a student. */
+/** Enters the live class from Home, as a student, and waits for the room's listeners. */
 export async function joinFromHome(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Join class' }).click();
-  await page.getByRole('button', { name: 'Raise hand' }).waitFor();
+  await page.getByRole('progressbar', { name: 'Your attendance' }).waitFor();
 }
