@@ -16,6 +16,8 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-sync',
       '--no-first-run',
       '--disable-quic',
+      // Hinting rounds glyph widths, which a phone does not do.
+      '--font-render-hinting=none',
       // After a failed request, the Firestore SDK probes a Google host to test the connection.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE *.localhost',
     ],
