@@ -7,13 +7,16 @@ import { DueAssignmentRows } from '../assignments/DueAssignmentRows';
 import { NextClassCard } from '../classes/NextClassCard';
 import { DueInvoiceRows } from '../fees/DueInvoiceRows';
 import { PerformanceSummary } from '../performance/PerformanceSummary';
-import { DueTestRows } from '../tests/DueTestRows';
+import { DueTestRows, LocalAttemptRows } from '../tests/DueTestRows';
 import { HomeHeader } from './HomeHeader';
 import { LearningShortcuts } from './LearningShortcuts';
+import { OfflineState } from './OfflineState';
+import { useHasBeenOnline } from './useHasBeenOnline';
 
 export function StudentHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
+  const hasBeenOnline = useHasBeenOnline();
 
   return (
     <Screen header={<HomeHeader />}>
@@ -21,16 +24,22 @@ export function StudentHomeScreen(): ReactNode {
         {profile.batchIds.length === 0 && (
           <Notice title={t('home.unenrolled.title')} message={t('home.unenrolled.message')} />
         )}
-        <NextClassCard />
+        {hasBeenOnline ? <NextClassCard /> : <LocalAttemptRows />}
         <LearningShortcuts />
-        <SectionHeader title={t('home.dueSoon')} />
-        <RowGroup>
-          <DueTestRows />
-          <DueAssignmentRows />
-          <DueInvoiceRows studentId={profile.id} />
-        </RowGroup>
-        <LatestAnnouncements />
-        <PerformanceSummary />
+        {hasBeenOnline ? (
+          <>
+            <SectionHeader title={t('home.dueSoon')} />
+            <RowGroup>
+              <DueTestRows />
+              <DueAssignmentRows />
+              <DueInvoiceRows studentId={profile.id} />
+            </RowGroup>
+            <LatestAnnouncements />
+            <PerformanceSummary />
+          </>
+        ) : (
+          <OfflineState />
+        )}
       </ScrollContent>
     </Screen>
   );

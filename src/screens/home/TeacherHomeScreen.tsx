@@ -10,10 +10,13 @@ import { TodayClasses } from '../classes/TodayClasses';
 import { OpenDoubtsRow } from '../doubts/OpenDoubtsRow';
 import { HomeHeader } from './HomeHeader';
 import { LearningShortcuts } from './LearningShortcuts';
+import { OfflineState } from './OfflineState';
+import { useHasBeenOnline } from './useHasBeenOnline';
 
 export function TeacherHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { batchIds } = useProfile();
+  const hasBeenOnline = useHasBeenOnline();
 
   return (
     <Screen header={<HomeHeader />}>
@@ -21,16 +24,22 @@ export function TeacherHomeScreen(): ReactNode {
         {batchIds.length === 0 && (
           <Notice title={t('home.unassigned.title')} message={t('home.unassigned.message')} />
         )}
-        <TodayClasses />
+        {hasBeenOnline && <TodayClasses />}
         <LearningShortcuts />
-        <SectionHeader title={t('home.waiting')} />
-        <RowGroup>
-          <OpenDoubtsRow />
-          <UngradedSubmissionsRow />
-          <UnreadChatRow />
-          <TeacherTestRows />
-        </RowGroup>
-        <LatestAnnouncements />
+        {hasBeenOnline ? (
+          <>
+            <SectionHeader title={t('home.waiting')} />
+            <RowGroup>
+              <OpenDoubtsRow />
+              <UngradedSubmissionsRow />
+              <UnreadChatRow />
+              <TeacherTestRows />
+            </RowGroup>
+            <LatestAnnouncements />
+          </>
+        ) : (
+          <OfflineState />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -8,12 +8,16 @@ import { Button, ListRow, StateView } from '../../components';
 import { mapLoadState } from '../../hooks/loadState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import type { InProgressItem, TestItem } from './list/testItems';
+import {
+  createInProgressItem,
+  selectDueItems,
+  type DueItem,
+  type InProgressItem,
+} from './list/testItems';
 import { useAttemptProgress } from './list/useAttemptProgress';
-import { useTestItems } from './list/useTestItems';
+import { useLocalAttempts, useTestItems } from './list/useTestItems';
 
 const MAX_ROW_COUNT = 3;
-const DUE_KINDS: TestItem['kind'][] = ['inProgress', 'open', 'upcoming'];
 
 function InProgressRow({ item }: { item: InProgressItem }): ReactNode {
   const { t } = useTranslation();
@@ -76,23 +80,23 @@ function UnstartedRow({ test, isOpen }: { test: Test; isOpen: boolean }): ReactN
   );
 }
 
-function renderRow(item: TestItem): ReactNode {
-  if (item.kind === 'inProgress') {
-    return <InProgressRow key={item.id} item={item} />;
-  }
-  return (
-    item.kind !== 'done' && (
-      <UnstartedRow key={item.id} test={item.test} isOpen={item.kind === 'open'} />
-    )
+function renderRow(item: DueItem): ReactNode {
+  return item.kind === 'inProgress' ? (
+    <InProgressRow key={item.id} item={item} />
+  ) : (
+    <UnstartedRow key={item.id} test={item.test} isOpen={item.kind === 'open'} />
   );
+}
+
+/** This device's attempts in progress. Reads nothing from the server. */
+export function LocalAttemptRows(): ReactNode {
+  return useLocalAttempts().map(createInProgressItem).map(renderRow);
 }
 
 export function DueTestRows(): ReactNode {
   const { t } = useTranslation();
   const { state, localItems } = useTestItems();
-  const dueState = mapLoadState(state, items =>
-    items.filter(({ kind }) => DUE_KINDS.includes(kind)).slice(0, MAX_ROW_COUNT),
-  );
+  const dueState = mapLoadState(state, items => selectDueItems(items).slice(0, MAX_ROW_COUNT));
 
   if (state.status !== 'content' && localItems.length > 0) {
     return localItems.map(renderRow);

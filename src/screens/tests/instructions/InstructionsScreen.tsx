@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  CardSkeleton,
+  RowGroup,
   RowSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
+  Skeleton,
   StateView,
 } from '../../../components';
 import { combineLoadStates, getLoadedData, mapLoadState } from '../../../hooks/loadState';
@@ -15,6 +16,7 @@ import { useFetch } from '../../../hooks/useFetch';
 import { useProfile, useUserInstance } from '../../../hooks/useUserScope';
 import type { ScreenProps } from '../../../navigation/types';
 import { createAttemptSync } from '../../../store/attempts/attemptSync';
+import { radii } from '../../../theme';
 import { useLocalAttempt } from '../common/useLocalAttempt';
 import { useRedirect } from '../common/useRedirect';
 import { useTest } from '../common/useTestAttempt';
@@ -54,8 +56,11 @@ export function InstructionsScreen({ route }: ScreenProps<'TestInstructions'>): 
           state={mapLoadState(state, data => data.test)}
           skeleton={
             <>
-              <CardSkeleton />
-              <RowSkeleton count={4} />
+              <Skeleton height={176} radius={radii.feature} />
+              <Skeleton width="45%" height={24} />
+              <RowGroup>
+                <RowSkeleton count={4} />
+              </RowGroup>
             </>
           }
         >

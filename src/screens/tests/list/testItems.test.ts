@@ -1,5 +1,5 @@
 import type { Attempt, Enrolment, Test } from '@lamplight/domain';
-import { createTestItems, joinTestRecords } from './testItems';
+import { createTestItems, joinTestRecords, selectDueItems } from './testItems';
 
 const NOW = 100;
 
@@ -51,4 +51,10 @@ it('prefers a finalized attempt to a stale attempt in progress', () => {
 
 it('keeps the result of a batch that the student has left', () => {
   expect(listItems([], [buildAttempt('earlier')])).toEqual(['earlier done']);
+});
+
+it('lists an upcoming test on Home before an open test that closes later', () => {
+  const tests = [buildTest('quiz', 0, 900), buildTest('mock', 120, 130), buildTest('old', 0, 10)];
+  const items = createTestItems(joinTestRecords(tests, []), [], NOW);
+  expect(selectDueItems(items).map(item => item.id)).toEqual(['mock', 'quiz']);
 });

@@ -17,9 +17,11 @@ export interface InProgressItem {
   answeredCount: number;
 }
 
+export type DueItem = InProgressItem | { kind: 'open' | 'upcoming'; id: string; test: Test };
+
 export type TestItem =
-  | InProgressItem
-  | { kind: 'open' | 'upcoming' | 'missed' | 'beforeEnrolment'; id: string; test: Test }
+  | DueItem
+  | { kind: 'missed' | 'beforeEnrolment'; id: string; test: Test }
   | { kind: 'done'; id: string; attempt: Attempt; test?: Test };
 
 /** A test, an attempt, or both. An attempt has no test after the student has left its batch. */
@@ -112,4 +114,16 @@ export function createTestItems(
     (left, right) =>
       KIND_ORDER[left.kind] - KIND_ORDER[right.kind] || getSortTime(left) - getSortTime(right),
   );
+}
+
+/**
+ * Returns the attempts in progress, then the other unclosed tests by closing time, so that a quiz
+ * that stays open for weeks does not precede a mock that opens and closes tomorrow.
+ */
+export function selectDueItems(items: readonly TestItem[]): DueItem[] {
+  const getClosingTime = (item: DueItem): number =>
+    item.kind === 'inProgress' ? 0 : item.test.closesAt;
+  return items
+    .filter((item): item is DueItem => ['inProgress', 'open', 'upcoming'].includes(item.kind))
+    .sort((left, right) => getClosingTime(left) - getClosingTime(right));
 }

@@ -33,7 +33,7 @@ interface TestItems {
 }
 
 /** Re-renders when an attempt starts or ends, and not on each answer. */
-function useLocalAttempts(): AttemptInProgress[] {
+export function useLocalAttempts(): AttemptInProgress[] {
   const store = useUserInstance(createAttemptStore);
   useStore(
     store,
