@@ -8,7 +8,6 @@ import {
   getChart,
   getLeaderboardRows,
   openPerformance,
-  pressPerformanceShortcut,
   selectMetric,
   touchChartPoint,
 } from './pages/performance';
@@ -96,7 +95,7 @@ test('a student at rank 47 sees 20 rows and their own', async ({ backend, openDe
     submissions: [...submissions, { student, answers: buildAnswers(1) }],
   });
   const { page } = await openDevice(student);
-  await pressPerformanceShortcut(page);
+  await pressButton(page, 'Performance');
   await pressButton(page, 'Leaderboard');
 
   await expect(page.getByRole('group', { name: /^Rank \d+, Student/ })).toHaveCount(20);

@@ -5,7 +5,6 @@ import {
   expectChartValues,
   getChart,
   openPerformance,
-  pressPerformanceShortcut,
   selectMetric,
   touchChartPoint,
 } from './pages/performance';
@@ -76,7 +75,7 @@ test('a missed test is a gap, not a zero', async ({ backend, openDevice }) => {
 
 test('a teacher sees who is slipping, and opens that student', async ({ backend, openDevice }) => {
   const { page } = await openDevice((await createThreeTests(backend)).teacher);
-  await pressPerformanceShortcut(page);
+  await pressButton(page, 'Performance');
 
   await expectChartValues(getChart(page, 'Batch average'), ['43%', '50%', '54%']);
   await expect(getButton(page, 'Zoya Khan, Missed 1 recent test')).toBeVisible();

@@ -71,8 +71,7 @@ test('repeated taps on the forward button never submit the test', async ({
   const { page } = await openDevice(student);
   await startTest(page, title);
   const box = (await getButton(page, 'Finish').boundingBox())!;
-  const tapForwardButton = () =>
-    page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  const tapForwardButton = () => page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
 
   await tapForwardButton();
   // A trial click waits until the sheet has stopped moving.

@@ -1,18 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import type { Locator } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton } from '../e2e/pages/account';
-import { pressPerformanceShortcut, touchChartPoint } from '../e2e/pages/performance';
+import { touchChartPoint } from '../e2e/pages/performance';
 import { captureLoadStates } from '../support/loadStates';
 import { storeScoreHistory } from '../support/scoreHistory';
 import { capture, expect, test } from '../support/screenshots';
-
-function openPerformance(page: Page, t: TFunction) {
-  return pressPerformanceShortcut(page, {
-    shortcut: t('home.performance'),
-    loading: t('common.loading'),
-  });
-}
 
 function scrollToTop(locator: Locator) {
   return locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
@@ -26,7 +18,7 @@ test('student', async ({ openDevice, t }) => {
   await showSection(t('performance.summaryTitle'));
   await capture(page, 'home-progress');
 
-  await openPerformance(page, t);
+  await pressButton(page, t('home.performance'));
   await expect(page.getByRole('radio', { name: t('performance.metrics.rank') })).toBeVisible();
   await capture(page, 'performance');
   await page.getByRole('radio', { name: t('performance.metrics.rank') }).click();
@@ -43,7 +35,7 @@ test('student', async ({ openDevice, t }) => {
 
 test('leaderboard', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.asha);
-  await openPerformance(page, t);
+  await pressButton(page, t('home.performance'));
   await pressButton(page, t('performance.leaderboard.title'));
   await expect(page.getByRole('group', { name: /Asha V/ }).last()).toBeVisible();
   await capture(page, 'leaderboard');
@@ -55,7 +47,7 @@ test('leaderboard', async ({ openDevice, t }) => {
 
 test('teacher', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.meera);
-  await openPerformance(page, t);
+  await pressButton(page, t('home.performance'));
   await expect(page.getByRole('img', { name: t('performance.batchAverage') })).toBeVisible();
   await capture(page, 'batch');
   await scrollToTop(page.getByRole('heading', { name: t('performance.batch.filters.missing') }));
@@ -74,7 +66,7 @@ for (const testCount of [1, 2, 200]) {
     const classmates = await backend.createStudents(batch, 30);
     await storeScoreHistory(backend, { batchId: batch.id, student, classmates, testCount });
     const { page } = await openDevice(student);
-    await openPerformance(page, t);
+    await pressButton(page, t('home.performance'));
     if (testCount > 2) {
       await page.getByRole('radio', { name: t('performance.range.all') }).click();
     }
@@ -87,7 +79,7 @@ for (const testCount of [1, 2, 200]) {
 test('student without results', async ({ backend, openDevice, t }) => {
   const { student } = await backend.createClassroom();
   const { page } = await openDevice(student);
-  await openPerformance(page, t);
+  await pressButton(page, t('home.performance'));
   await expect(page.getByRole('button', { name: t('performance.empty.action') })).toBeVisible();
   await capture(page, 'performance-empty');
   await pressButton(page, t('performance.leaderboard.title'));
@@ -98,7 +90,7 @@ test('student without results', async ({ backend, openDevice, t }) => {
 test('batch without results', async ({ backend, openDevice, t }) => {
   const { batch, teacher, student } = await backend.createClassroom();
   const { page } = await openDevice(teacher);
-  await openPerformance(page, t);
+  await pressButton(page, t('home.performance'));
   await expect(page.getByText(t('performance.batch.emptyMessage'))).toBeVisible();
   await capture(page, 'batch-empty');
 
@@ -132,8 +124,6 @@ test('leaderboard states', async ({ openDevice, t }) => {
 
 test('batch states', async ({ openDevice, t }) => {
   await captureLoadStates(await openDevice(TEST_LOGINS.meera), t, 'batch', {
-    openParent: page =>
-      expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0),
     openScreen: page => pressButton(page, t('home.performance')),
     reads: /leaderboards/,
   });
@@ -143,7 +133,7 @@ test('batch students states', async ({ openDevice, t }) => {
   const name = t('performance.batch.filters.all');
   await captureLoadStates(await openDevice(TEST_LOGINS.meera), t, 'batch-students', {
     async openParent(page) {
-      await openPerformance(page, t);
+      await pressButton(page, t('home.performance'));
       await expect(page.getByRole('button', { name })).toBeVisible();
     },
     openScreen: page => page.getByRole('button', { name }).click(),

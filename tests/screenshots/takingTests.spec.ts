@@ -47,9 +47,9 @@ async function startTest(page: Page, t: TFunction, exam: Test): Promise<void> {
 
 /** Lets the test advance the app's clock with `page.clock.fastForward`. */
 async function installClock(device: Device): Promise<void> {
-  await expect(device.page.getByRole('tablist')).toBeVisible();
   await device.page.clock.install();
   await device.restartApp();
+  await device.waitForHome();
 }
 
 test('list', async ({ openDevice, t }) => {

@@ -31,19 +31,9 @@ export function getChart(page: Page, metric = 'Score') {
   return page.getByRole('img', { name: `${metric} chart` });
 }
 
-/** Waits for Home to load first: the shortcut moves when the class card above it does. */
-export async function pressPerformanceShortcut(
-  page: Page,
-  labels = { shortcut: 'Performance', loading: 'Loading' },
-) {
-  await expect(page.getByRole('tablist')).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: labels.loading })).toHaveCount(0);
-  await pressButton(page, labels.shortcut);
-}
-
 /** From a student's Home. */
 export async function openPerformance(page: Page) {
-  await pressPerformanceShortcut(page);
+  await pressButton(page, 'Performance');
   await expect(page.getByRole('radio', { name: 'Score' })).toBeVisible();
   await expect(getChart(page)).toBeVisible();
 }

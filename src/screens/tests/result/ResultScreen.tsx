@@ -1,6 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   RowSkeleton,
@@ -61,6 +62,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
                 fill
                 variant="secondary"
                 icon={Trophy}
+                style={styles.leaderboardButton}
                 label={t('tests.result.leaderboard')}
                 onPress={() =>
                   navigation.navigate('Leaderboard', { batchId: test.batchId, testId, studentId })
@@ -94,3 +96,6 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
     </Screen>
   );
 }
+
+// The label is one word, so with large text the other button has to wrap.
+const styles = StyleSheet.create({ leaderboardButton: { flexShrink: 0 } });
