@@ -23,6 +23,7 @@ it.each([
   'Asha,9876543210,12-05-2001',
   '2001-05-12 10:30:00 98765 43210',
   'Asha,9876543210,12500.00',
+  '"Asha","9876543210","12500.00"',
 ])('finds the phone number in %j', line => {
   expect(parseContacts(line)).toEqual([PHONE]);
 });

@@ -13,7 +13,7 @@ const EMAIL_CANDIDATE_PATTERN = /(?<![^\s<>"'():])[^\s<>"'():@]*@[^\s<>"'()]*/g;
 const DATE_PATTERN =
   /\b(?:\d\d?[-.]\d\d?[-.](?:19|20)\d\d|(?:19|20)\d\d-\d\d-\d\d)(?:[ T]\d\d?:[\d:]+)?(?!\d)/g;
 /** The paise of an amount do not count towards MIN_PHONE_DIGIT_COUNT. */
-const DECIMALS_PATTERN = /\.\d\d?$/;
+const DECIMALS_PATTERN = /\.\d\d?"?$/;
 
 export interface ContactEntry {
   lineNumber: number;
