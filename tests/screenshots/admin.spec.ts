@@ -31,22 +31,23 @@ function selectCourses(page: Page, t: TFunction) {
   return page.getByRole('radio', { name: t('admin.courses.title') }).click();
 }
 
-/** Sends the institute-wide queries to a collection in which they match no document. */
-function emptyInstituteQueries(page: Page) {
-  const collectionPattern =
-    /(collectionId(?:%22%3A%22|":"))(?:batches|courses|invoices|refunds|users)/g;
-  return page.route(BACKEND_URL_PATTERN, route =>
-    route.fallback({
-      postData: route.request().postData()?.replace(collectionPattern, '$1paymentOrders'),
-    }),
-  );
+/** Gives every list and total a limit of zero, so that the seeded institute appears empty. */
+function limitQueriesToZero(page: Page) {
+  return page.route(BACKEND_URL_PATTERN, route => {
+    const postData = route
+      .request()
+      .postData()
+      ?.replace(/(%22limit%22%3A)\d+/g, (_match, key) => `${key}0`)
+      .replace('"structuredQuery":{', '$&"limit":0,');
+    return route.fallback({ postData });
+  });
 }
 
 test('new institute', async ({ openDevice, t }) => {
   const device = await openDevice(kavita);
   const { page } = device;
   await device.closeApp();
-  await emptyInstituteQueries(page);
+  await limitQueriesToZero(page);
   await device.restartApp();
 
   await openTab(page, t('common.tabs.Batches'));
