@@ -50,7 +50,8 @@ export function useDirectory(
     if ('createdAt' in person) {
       return t('admin.people.signedUp', { time: formatTimeAgo(person.createdAt) });
     }
-    const contact = person.phone ? formatPhone(person.phone) : person.email;
+    // Non-breaking spaces keep the number on one line.
+    const contact = person.phone ? formatPhone(person.phone).replace(/ /g, '\u00a0') : person.email;
     return [isSearching && t(`common.roles.${person.role}`), contact].filter(Boolean).join(' · ');
   }
 

@@ -33,6 +33,8 @@ export function AdminFeesScreen(): ReactNode {
       ? invoices.subscribeToOverdueInvoices(dayStart, maxCount)
       : invoices.subscribeToAllInvoices(filter, maxCount),
   );
+  // The list explains its own failure, which the overview would repeat.
+  const hasFailed = page.state.status === 'error' || page.state.status === 'offline';
   const newInvoiceAction = {
     label: t('fees.form.title'),
     icon: Plus,
@@ -71,7 +73,7 @@ export function AdminFeesScreen(): ReactNode {
       <ItemList
         key={filter}
         {...page}
-        header={<FeeOverview />}
+        header={!hasFailed && <FeeOverview />}
         empty={{
           icon: ReceiptIndianRupee,
           title: t(`fees.empty.${filter}.title`),

@@ -1,17 +1,7 @@
 import { formatRupees } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  Row,
-  Skeleton,
-  StateView,
-  StatRow,
-  Text,
-} from '../../../components';
+import { Badge, Card, Column, Divider, Row, Skeleton, StateView, Text } from '../../../components';
 import { combineLoadStates } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { radii } from '../../../theme';
@@ -48,13 +38,18 @@ export function FeeOverview(): ReactNode {
               </Text>
             </Column>
             <Divider color="featureFill" />
-            <StatRow
-              isOnFeature
-              stats={(['due', 'overdue'] as const).map(name => ({
-                value: formatRupees(totals[name].amountPaise),
-                label: `${t(`fees.filters.${name}`)} · ${t('fees.invoiceCount', { count: totals[name].count })}`,
-              }))}
-            />
+            <Column gap="xs">
+              {(['due', 'overdue'] as const).map(name => (
+                <Row key={name}>
+                  <Text variant="bodySmall" color="onFeatureSecondary" fill>
+                    {`${t(`fees.filters.${name}`)} · ${t('fees.invoiceCount', { count: totals[name].count })}`}
+                  </Text>
+                  <Text variant="subheading" color="onFeature">
+                    {formatRupees(totals[name].amountPaise)}
+                  </Text>
+                </Row>
+              ))}
+            </Column>
           </Card>
           <RefundsRow {...totals.refunds} />
         </>
