@@ -3,8 +3,8 @@ import type { Backend } from '../support/backend';
 import { expect, test } from '../support/e2e';
 import { createLinkedParent } from '../support/parentFactory';
 import { createUniqueId } from '../support/testProject';
+import { pressButton } from './pages/account';
 import { getVisibleText } from './pages/messaging';
-import { pressShortcut } from './pages/study';
 
 async function postAnnouncement(page: Page, title: string): Promise<void> {
   await page.getByRole('radio', { name: 'Exam date' }).click();
@@ -36,7 +36,7 @@ test("a teacher's announcement appears on the student's Home", async ({ backend,
   await expect(getVisibleText(studentPage, 'No announcements yet')).toBeVisible();
   const { page } = await openDevice(teacher);
 
-  await pressShortcut(page, 'New announcement');
+  await pressButton(page, 'New announcement');
   await postAnnouncement(page, 'Prelims on Sunday');
 
   await studentPage.getByRole('button', { name: 'Prelims on Sunday, Exam date' }).click();
@@ -65,7 +65,7 @@ test("an admin's announcement reaches a parent of the chosen batch", async ({
 test('the category filter hides other announcements', async ({ backend, openDevice }) => {
   const { student } = await createPostedAnnouncement(backend);
   const { page } = await openDevice(student);
-  await pressShortcut(page, 'See all: Announcements');
+  await pressButton(page, 'See all: Announcements');
 
   await page.getByRole('radio', { name: 'Exam date' }).click();
 

@@ -10,7 +10,6 @@ import {
   openAssignment,
   openNotification,
   pickPhotos,
-  pressShortcut,
 } from './pages/study';
 
 async function openSubmission(page, studentName: string) {
@@ -75,7 +74,8 @@ test('an upload that fails on page 2 of 3 completes on Retry after a restart', a
   await expectText(page, "The upload didn't finish. Please try again.");
 
   await device.restartApp();
-  await pressShortcut(page, 'Assignments');
+  await device.waitForHome();
+  await pressButton(page, 'Assignments');
   await expectText(page, 'Not submitted yet · 1 of 3 pages uploaded');
   await pressButton(page, 'Retry');
   await chooseRadio(page, 'Submitted');
@@ -133,7 +133,7 @@ test('a resubmission that loses a race with a grade is refused, and the grade st
 test("a new assignment reaches the student's feed", async ({ backend, openDevice }) => {
   const { student, teacher } = await backend.createClassroom();
   const { page: teacherPage } = await openDevice(teacher);
-  await pressShortcut(teacherPage, 'Assignments');
+  await pressButton(teacherPage, 'Assignments');
   await teacherPage.getByRole('button', { name: 'New assignment' }).first().click();
   await fillField(teacherPage, 'Title', 'Burns');
   await fillField(teacherPage, 'Instructions', 'Use the Parkland formula.');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { expectText, pressShortcut } from '../e2e/pages/study';
+import { expectText } from '../e2e/pages/study';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { captureLoaded, captureTargetStates } from '../support/studyScreenshots';
@@ -69,7 +69,7 @@ test('editor: states', async ({ backend, openDevice, t }) => {
   });
 
   const { page } = await openDevice(await backend.createUser('teacher'));
-  await pressShortcut(page, t('announcements.new'));
+  await pressButton(page, t('announcements.new'));
   await expectText(page, t('announcements.form.noBatches.teacher'));
   await capture(page, 'editor-empty');
 });

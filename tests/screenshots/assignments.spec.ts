@@ -1,13 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, pressButton } from '../e2e/pages/account';
 import { chooseRadio } from '../e2e/pages/authoring';
-import {
-  expectText,
-  getMediaControls,
-  pickPhotos,
-  pressShortcut,
-  waitForContent,
-} from '../e2e/pages/study';
+import { expectText, getMediaControls, pickPhotos } from '../e2e/pages/study';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { storeAssignment } from '../support/study';
@@ -18,7 +12,7 @@ const { asha, meera } = TEST_LOGINS;
 test('assignments: student', async ({ openDevice, t }) => {
   const { page } = await openDevice(asha);
 
-  await pressShortcut(page, t('home.assignments'));
+  await pressButton(page, t('home.assignments'));
   await captureLoaded(page, 'assignments-content');
   await chooseRadio(page, t('assignments.statuses.graded'));
   await capture(page, 'assignments-graded');
@@ -50,7 +44,7 @@ test('assignments: teacher', async ({ openDevice, t }) => {
   const device = await openDevice(meera);
   const { page } = device;
 
-  await pressShortcut(page, t('home.assignments'));
+  await pressButton(page, t('home.assignments'));
   await captureLoaded(page, 'teacher-assignments-content');
   await pressButton(page, t('assignments.editor.newTitle'));
   await capture(page, 'editor-content');
@@ -85,13 +79,12 @@ for (const role of ['student', 'teacher'] as const) {
   test(`${name}: states`, async ({ backend, openDevice, t }) => {
     const user = (await backend.createClassroom())[role];
     await captureLoadStates(await openDevice(user), t, name, {
-      openParent: waitForContent,
       openScreen: page => pressButton(page, t('home.assignments')),
       reads: /assignments/,
     });
 
     const { page } = await openDevice(user);
-    await pressShortcut(page, t('home.assignments'));
+    await pressButton(page, t('home.assignments'));
     await expectText(page, t(`assignments.empty.${role === 'student' ? 'pending' : role}.title`));
     await capture(page, `${name}-empty`);
   });
@@ -104,13 +97,13 @@ test('teacher-assignment: states', async ({ backend, openDevice, t }) => {
   const classroom = await backend.createClassroom();
   await storeAssignment(backend, classroom);
   await captureLoadStates(await openDevice(classroom.teacher), t, 'teacher-assignment', {
-    openParent: page => pressShortcut(page, t('home.assignments')),
+    openParent: page => pressButton(page, t('home.assignments')),
     openScreen: page => pressButton(page, /^Care plan/),
     reads: /submissions/,
   });
 
   const { page } = await openDevice(classroom.teacher);
-  await pressShortcut(page, t('home.assignments'));
+  await pressButton(page, t('home.assignments'));
   await pressButton(page, /^Care plan/);
   await expectText(page, t('assignments.review.empty.submitted.message'));
   await captureLoaded(page, 'teacher-assignment-empty');

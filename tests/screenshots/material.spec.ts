@@ -1,13 +1,7 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { fillField, pressButton } from '../e2e/pages/account';
 import { chooseFile, chooseRadio } from '../e2e/pages/authoring';
-import {
-  buildPdf,
-  expectText,
-  getMediaControls,
-  pressShortcut,
-  waitForContent,
-} from '../e2e/pages/study';
+import { buildPdf, expectText, getMediaControls } from '../e2e/pages/study';
 import { BACKEND_URL_PATTERN } from '../support/browser/device';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
@@ -18,7 +12,7 @@ const { asha, meera } = TEST_LOGINS;
 test('material: student', async ({ openDevice, t }) => {
   const device = await openDevice(asha);
   const { page } = device;
-  await pressShortcut(page, t('home.material'));
+  await pressButton(page, t('home.material'));
   await expectText(page, 'Midwifery');
   await capture(page, 'material-content');
   await chooseRadio(page, t('material.views.updated'));
@@ -65,7 +59,7 @@ test('material: student', async ({ openDevice, t }) => {
 
 test('material: teacher', async ({ openDevice, t }) => {
   const { page } = await openDevice(meera);
-  await pressShortcut(page, t('home.material'));
+  await pressButton(page, t('home.material'));
   await pressButton(page, /^Pharmacology/);
   await pressButton(page, /^Digoxin/);
   await pressButton(page, t('common.moreActions'));
@@ -104,7 +98,7 @@ test('material: a new teacher of two courses', async ({ backend, openDevice, t }
   }
   const device = await openDevice(teacher);
   const { page } = device;
-  await pressShortcut(page, t('home.material'));
+  await pressButton(page, t('home.material'));
   await expectText(page, t('material.empty.teacherMessage'));
   await expectText(page, 'NORCET complete course');
   await capture(page, 'material-empty-teacher');
@@ -131,13 +125,12 @@ test('material: a new teacher of two courses', async ({ backend, openDevice, t }
 test('material: states', async ({ backend, openDevice, t }) => {
   const { student } = await backend.createClassroom();
   await captureLoadStates(await openDevice(student), t, 'material', {
-    openParent: waitForContent,
     openScreen: page => pressButton(page, t('home.material')),
     reads: /materials/,
   });
 
   const { page } = await openDevice(student);
-  await pressShortcut(page, t('home.material'));
+  await pressButton(page, t('home.material'));
   await expectText(page, t('material.empty.subjects.message'));
   await capture(page, 'material-empty');
 });
@@ -148,7 +141,7 @@ test('viewer: states', ({ backend, openDevice, t }) =>
 test('editor: states', async ({ openDevice, t }) => {
   await captureLoadStates(await openDevice(meera), t, 'editor', {
     async openParent(page) {
-      await pressShortcut(page, t('home.material'));
+      await pressButton(page, t('home.material'));
       await pressButton(page, /^Pharmacology/);
       await pressButton(page, /^Digoxin/);
       await expect(page.locator('iframe')).toBeVisible();

@@ -1,17 +1,17 @@
 import type { NotificationKind } from '@lamplight/domain';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { expectText, waitForContent } from '../e2e/pages/study';
+import { expectText } from '../e2e/pages/study';
 import type { Backend } from './backend';
 import type { OpenDevice } from './e2e';
 import { captureLoadStates } from './loadStates';
 import { enqueueEvent, waitForFeedItems } from './messaging';
-import { capture } from './screenshots';
+import { capture, expect } from './screenshots';
 import { createUniqueId } from './testProject';
 
 /** Waits for every skeleton and image, then captures. */
 export async function captureLoaded(page: Page, name: string): Promise<void> {
-  await waitForContent(page);
+  await expect(page.getByRole('progressbar', { name: /^(Loading|लोड)/ })).toHaveCount(0);
   await page.waitForFunction(() => [...document.images].every(image => image.complete));
   await capture(page, name);
 }
