@@ -9,7 +9,6 @@ import {
   getMediaControls,
   openMaterial,
   openNotification,
-  pressShortcut,
 } from './pages/study';
 
 function choosePdf(page, buttonName: string, pageCount: number) {
@@ -21,7 +20,7 @@ function choosePdf(page, buttonName: string, pageCount: number) {
 }
 
 async function startNewMaterial(page, typeName: string) {
-  await pressShortcut(page, 'Material');
+  await pressButton(page, 'Material');
   await page.getByRole('button', { name: 'Add material' }).first().click();
   await chooseRadio(page, typeName);
   await fillField(page, 'Subject', 'Pharmacology');
@@ -43,6 +42,7 @@ test('a PDF opens offline after a restart, at the page last read', async ({
 
   await device.goOffline();
   await device.restartApp();
+  await device.waitForHome();
   await openMaterial(page, 'Lab values');
   await expectText(page, 'Page 4 of 4');
 });
@@ -95,8 +95,8 @@ test("a note is found by search, and shows the teacher's HTML as text", async ({
   await waitForFeedItems(backend, student);
 
   const { page } = await openDevice(student);
-  await pressShortcut(page, 'Material');
-  await fillField(page, 'Search notes, PDFs and videos', 'safety digox');
+  await pressButton(page, 'Material');
+  await fillField(page, 'Search material', 'safety digox');
   await pressButton(page, /^Digoxin, /);
   await expect(page.frameLocator('iframe').getByRole('heading')).toHaveText(
     'Hold if pulse <b>60</b>',
@@ -121,6 +121,7 @@ test('Settings shows and clears the saved material', async ({ backend, openDevic
 
   await device.goOffline();
   await device.restartApp();
+  await device.waitForHome();
   await openMaterial(page, 'Lab values');
   await expectText(page, 'Not saved on this phone');
 });

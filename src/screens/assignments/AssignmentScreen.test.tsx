@@ -43,6 +43,12 @@ async function addPage() {
   await screen.findByRole('button', { name: /^Submit \d/, busy: false });
 }
 
+it('offers the camera as the main action until there is a page', async () => {
+  await renderScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Photograph your pages' }));
+  expect(await screen.findByRole('button', { name: 'Submit 1 page' })).toBeOnTheScreen();
+});
+
 it('keeps photographed pages through a restart', async () => {
   const { storage } = await renderScreen();
   await addPage();

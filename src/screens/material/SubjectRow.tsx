@@ -1,7 +1,7 @@
 import { isRecentlyUpdated, type MaterialGroup } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow } from '../../components';
+import { ListRow } from '../../components';
 import { getSubjectStyle } from '../../components/study/subjectStyles';
 import { useAppScope } from '../../hooks/useAppScope';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -16,10 +16,14 @@ export function SubjectRow({ courseId, subject: { name, materials } }: SubjectRo
   const { navigate } = useMainNavigation();
   const currentTime = useAppScope().serverClock.getTime();
   const topicCount = new Set(materials.map(({ topic }) => topic.toLowerCase())).size;
-  const isUpdated = materials.some(material => isRecentlyUpdated(material, currentTime));
+  const updatedCount = materials.filter(material =>
+    isRecentlyUpdated(material, currentTime),
+  ).length;
   const subtitle = [
     t('material.topicCount', { count: topicCount }),
     t('material.fileCount', { count: materials.length }),
+    // A badge would leave too little width for a long name at a large text size.
+    ...(updatedCount > 0 ? [t('material.updatedCount', { total: updatedCount })] : []),
   ].join(' · ');
 
   return (
@@ -27,10 +31,7 @@ export function SubjectRow({ courseId, subject: { name, materials } }: SubjectRo
       {...getSubjectStyle(name)}
       title={name}
       subtitle={subtitle}
-      accessibilityLabel={[name, subtitle, ...(isUpdated ? [t('material.updated')] : [])].join(
-        ', ',
-      )}
-      trailing={isUpdated ? <Badge tone="accent" label={t('material.updated')} /> : undefined}
+      subtitleColor={updatedCount > 0 ? 'accent' : undefined}
       onPress={() => navigate('MaterialSubject', { courseId, subject: name })}
     />
   );

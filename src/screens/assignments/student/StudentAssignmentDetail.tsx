@@ -1,7 +1,9 @@
 import { MAX_SUBMISSION_PAGE_COUNT, type StudentAssignment } from '@lamplight/domain';
+import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   Button,
   Column,
@@ -29,11 +31,42 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
   const form = useSubmissionForm(assignment);
   const { pageDraft, unsentItem, isEditing } = form;
   const { submission } = assignment;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const pageCount = pageDraft.attachments.length;
   // Firestore reports a revision before the server has accepted it.
   const isUnconfirmed = unsentItem !== undefined && submission?.revisionId === unsentItem.id;
 
+  function photographFirstPage(): void {
+    // The picker, at the end, shows the new page or explains a denied camera.
+    scrollViewRef.current?.scrollToEnd();
+    pageDraft.pickAction.run('camera');
+  }
+
+  function startResubmission(): void {
+    form.startResubmission();
+    // The picker has no layout until the next frame.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  }
+
+  function submitPages(): void {
+    form.submit();
+    // The upload's progress, or its failure, shows at the top.
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   function renderFooter(): ReactNode {
+    // Long instructions push the page picker out of view.
+    if (isEditing && !submission && pageCount === 0) {
+      return (
+        <Button
+          fill
+          icon={Camera}
+          label={t('assignments.photographPages')}
+          isLoading={pageDraft.pickAction.isPending}
+          onPress={photographFirstPage}
+        />
+      );
+    }
     if (isEditing) {
       return (
         <>
@@ -53,7 +86,7 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
             }
             isDisabled={!form.canSubmit}
             isLoading={pageDraft.pickAction.isPending}
-            onPress={form.submit}
+            onPress={submitPages}
           />
         </>
       );
@@ -66,7 +99,7 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
           variant="secondary"
           icon={Pencil}
           label={t('assignments.resubmit')}
-          onPress={form.startResubmission}
+          onPress={startResubmission}
         />
       )
     );
@@ -78,22 +111,12 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
       offlineMessage={t('material.unsent.offlineBanner')}
       footer={renderFooter()}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <AssignmentSummary
           assignment={isUnconfirmed ? { ...assignment, submission: null } : assignment}
         />
         {unsentItem && <UnsentSubmission item={unsentItem} />}
         <Instructions text={assignment.instructions} />
-        {isEditing && isOverdue && (
-          <Notice
-            tone="accent"
-            message={t(
-              submission && !submission.late
-                ? 'assignments.lateResubmission'
-                : 'assignments.lateWarning',
-            )}
-          />
-        )}
         {isEditing && (
           <PhotoField
             draft={pageDraft}
@@ -103,6 +126,16 @@ function AssignmentView({ assignment }: { assignment: StudentAssignment }): Reac
               pageCount,
               maxCount: MAX_SUBMISSION_PAGE_COUNT,
             })}
+          />
+        )}
+        {isEditing && isOverdue && (
+          <Notice
+            tone="accent"
+            message={t(
+              submission && !submission.late
+                ? 'assignments.lateResubmission'
+                : 'assignments.lateWarning',
+            )}
           />
         )}
         {unsentItem && <PageGrid pages={unsentItem.attachments} />}

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, IconButton, Row, StoredImage, Text } from '../../../components';
 
-/** Leaves room for the marks field on the same screen. */
-const WINDOW_HEIGHT_FRACTION = 0.42;
+/** The height of the header, the pager, the marks field with its error, and the footer. */
+const RESERVED_HEIGHT = 490;
+const MIN_PAGE_HEIGHT = 200;
 
 export function PageViewer({ pageUrls }: { pageUrls: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function PageViewer({ pageUrls }: { pageUrls: string[] }): ReactNode {
       <StoredImage
         url={pageUrls[index]}
         accessibilityLabel={t('material.attachments.page', { number: index + 1 })}
-        style={{ height: height * WINDOW_HEIGHT_FRACTION }}
+        style={{ height: Math.max(height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT) }}
       />
       <Row>
         <IconButton
