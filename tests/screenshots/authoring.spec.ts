@@ -31,7 +31,9 @@ async function openMockDraft({ backend, openDevice, t }, questions = QUESTIONS) 
 
 test('tests tab', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.meera);
-  await page.getByRole('button', { name: 'Paediatrics revision' }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: 'Paediatrics revision' })
+    .evaluate(row => row.scrollIntoView());
   await capture(page, 'home-rows');
   await openTab(page, t('common.tabs.Tests'));
   await expect(page.getByRole('heading', { name: t('authoring.list.filters.open') })).toBeVisible();
@@ -75,7 +77,9 @@ test('editor after a save on another device', async ({ backend, openDevice, t })
   const { device, page, draftReference } = await openMockDraft({ backend, openDevice, t });
   await device.goOffline();
   await chooseRadio(page, t('authoring.editor.settings'));
+  await capture(page, 'editor-offline');
   await fillField(page, t('authoring.settings.penalty'), '1/8');
+  await page.getByText(t('authoring.problems.penalty_invalid')).scrollIntoViewIfNeeded();
   await capture(page, 'editor-settings-invalid');
   await draftReference.update({ revision: 2, editId: 'tablet' });
   await device.goOnline();

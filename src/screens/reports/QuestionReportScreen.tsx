@@ -1,7 +1,6 @@
 import { hasDoubtfulKey } from '@lamplight/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -48,7 +47,6 @@ export function QuestionReportScreen({
       <Button
         variant={hasDoubtfulKey(data.question) ? 'primary' : 'secondary'}
         fill
-        icon={Pencil}
         label={t('reports.regrade.title')}
         onPress={() => navigation.navigate('Regrade', { testId, questionId })}
       />

@@ -1,7 +1,7 @@
 import { formatScore, MINUTE_MS, type StudentResult, type Test } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Circle, ListRow, Text } from '../../components';
+import { Avatar, Circle, Column, ListRow, Text } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 
@@ -50,18 +50,26 @@ export function StudentRow({ test, result }: { test: Test; result: StudentResult
     status === 'auto_submitted'
       ? t('reports.students.timeUp')
       : t('common.time.minutes', { minutes: Math.ceil((submittedAt - startedAt) / MINUTE_MS) });
-  const subtitle = `${t('reports.students.counts', { correctCount, wrongCount })} · ${timeText}`;
+  const subtitle = t('reports.students.counts', { correctCount, wrongCount });
   return (
     <ListRow
       leading={rank === null ? avatar : <RankCircle rank={rank} />}
       title={studentName}
       subtitle={subtitle}
-      trailing={<Text variant="subheading">{formatScore(score)}</Text>}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <Text variant="subheading">{formatScore(score)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {timeText}
+          </Text>
+        </Column>
+      }
       accessibilityLabel={[
         studentName,
         rank !== null && t('reports.students.rank', { rank }),
         t('reports.students.score', { score: formatScore(score) }),
         subtitle,
+        timeText,
       ]
         .filter(Boolean)
         .join(', ')}

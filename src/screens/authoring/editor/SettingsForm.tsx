@@ -50,7 +50,8 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
   const editor = useDraftEditor(draft.id);
   const currentTime = useServerTime(MINUTE_MS);
   const { batchIds } = useProfile();
-  const batches = getLoadedData(useBatches(batchIds));
+  const batchesState = useBatches(batchIds);
+  const batches = getLoadedData(batchesState);
   const content = clearUnknownBatch(draft.content, batchIds);
   const hasSections = content.sections.length > 0;
   const matchingPreset = findMatchingPreset(content);
@@ -59,6 +60,13 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
       code => showsOmissions || !OMISSION_CODES.includes(code),
     ),
   );
+
+  function getBatchHint(): string | undefined {
+    if (batchesState.status === 'offline') {
+      return t(`authoring.settings.${content.batchId ? 'batchKeptOffline' : 'batchLaterOffline'}`);
+    }
+    return batches?.length === 0 ? t('home.unassigned.message') : undefined;
+  }
 
   function selectPreset(presetId: string): void {
     const preset = EXAM_PRESETS.find(({ id }) => id === presetId);
@@ -85,7 +93,7 @@ export function SettingsForm({ draft, showsOmissions, onDelete }: SettingsFormPr
           description: batch.courseTitle,
         }))}
         value={content.batchId}
-        hint={batches?.length === 0 ? t('home.unassigned.message') : undefined}
+        hint={getBatchHint()}
         error={getError('batch_missing')}
         onChange={batchId => editor.setFields({ batchId })}
       />
