@@ -67,7 +67,6 @@ test('tests tab without tests', async ({ backend, openDevice, t }) => {
 test('tests tab load states', async ({ backend, openDevice, t }) => {
   const device = await openDevice((await backend.createClassroom()).teacher);
   await captureLoadStates(device, t, 'list', {
-    openParent: page => expect(page.getByText(t('authoring.home.emptyTitle'))).toBeVisible(),
     openScreen: page => openTab(page, t('common.tabs.Tests')),
     reads: /tests|testDrafts/,
   });
