@@ -89,7 +89,7 @@ export function BatchPerformanceScreen({ route }: ScreenProps<'BatchPerformance'
     <Screen
       header={
         <PerformanceHeader
-          title={t('performance.batch.title')}
+          title={t('performance.title')}
           batchIds={batchIds}
           batchId={batchId}
           onBatchChange={setSelectedBatchId}

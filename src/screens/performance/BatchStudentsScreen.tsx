@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { getEmptyState, StudentRow } from './StudentRow';
 import { useBatchName } from './useBatchName';
 
-const FILTERS = ['slipping', 'missing', 'all'] as const;
+const FILTERS = ['all', 'slipping', 'missing'] as const;
 
 export function BatchStudentsScreen({ route }: ScreenProps<'BatchStudents'>): ReactNode {
   const { t } = useTranslation();

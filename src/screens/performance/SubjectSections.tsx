@@ -108,7 +108,8 @@ export function SubjectSections({
             {weakTrends.map(trend => (
               <ListRow
                 key={trend.subject}
-                icon={Target}
+                // With the button as well, a long subject name would break at large text sizes.
+                icon={canPractise ? undefined : Target}
                 tone="error"
                 title={trend.subject}
                 subtitle={t('performance.subjects.weakDetails', {

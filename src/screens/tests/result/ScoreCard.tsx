@@ -69,7 +69,7 @@ export function ScoreCard({ attempt, counts, closesAt }: ScoreCardProps): ReactN
           caption={t('tests.result.outOf', { total: totalMarks })}
           accessibilityLabel={t('tests.result.scoreLabel', { score, totalMarks })}
         />
-        <Column gap="xs" align="flex-start" fill>
+        <Column gap="xs" fill>
           <Text variant="bodySmall" color="onFeatureSecondary">
             {t(attempt.rank === null ? 'tests.result.rankComes' : 'tests.result.rank')}
           </Text>

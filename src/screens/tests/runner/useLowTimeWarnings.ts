@@ -18,7 +18,8 @@ export function useLowTimeWarnings(endsAt: number, period: 'test' | 'section'): 
   useEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { endsAt, passedCount };
-    if (endsAt === previous.endsAt && passedCount > previous.passedCount) {
+    // A phone that wakes after endsAt passes both thresholds with no time remaining.
+    if (endsAt === previous.endsAt && passedCount > previous.passedCount && remainingMinutes > 0) {
       showToast(t(`tests.lowTime.${period}`, { count: remainingMinutes }), 'error');
     }
   }, [t, endsAt, passedCount, period, remainingMinutes]);
