@@ -27,7 +27,7 @@ describe('normalizePhone', () => {
 });
 
 it('formats a phone number in two groups', () => {
-  expect(formatPhone('+919876543210')).toBe('+91 98765 43210');
+  expect(formatPhone('+919876543210')).toBe('+91\u00a098765\u00a043210');
 });
 
 it('lowercases and trims an email', () => {

@@ -20,9 +20,9 @@ export function normalizePhone(text: string): string | null {
   return match ? `+91${match[1]}` : null;
 }
 
-/** Formats a normalized number as `+91 98765 43210`. */
+/** Formats a normalized number as `+91 98765 43210`, with non-breaking spaces. */
 export function formatPhone(phone: string): string {
-  return `${phone.slice(0, 3)} ${phone.slice(3, 8)} ${phone.slice(8)}`;
+  return [phone.slice(0, 3), phone.slice(3, 8), phone.slice(8)].join('\u00a0');
 }
 
 export const phoneSchema = z.string().transform((text, context) => {

@@ -50,8 +50,7 @@ export function useDirectory(
     if ('createdAt' in person) {
       return t('admin.people.signedUp', { time: formatTimeAgo(person.createdAt) });
     }
-    // Non-breaking spaces keep the number on one line.
-    const contact = person.phone ? formatPhone(person.phone).replace(/ /g, '\u00a0') : person.email;
+    const contact = person.phone ? formatPhone(person.phone) : person.email;
     return [isSearching && t(`common.roles.${person.role}`), contact].filter(Boolean).join(' · ');
   }
 

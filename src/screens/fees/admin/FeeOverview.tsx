@@ -42,7 +42,7 @@ export function FeeOverview(): ReactNode {
               {(['due', 'overdue'] as const).map(name => (
                 <Row key={name}>
                   <Text variant="bodySmall" color="onFeatureSecondary" fill>
-                    {`${t(`fees.filters.${name}`)} · ${t('fees.invoiceCount', { count: totals[name].count })}`}
+                    {`${t(`fees.filters.${name}`)} (${totals[name].count})`}
                   </Text>
                   <Text variant="subheading" color="onFeature">
                     {formatRupees(totals[name].amountPaise)}
