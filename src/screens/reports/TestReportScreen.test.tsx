@@ -9,6 +9,9 @@ import {
 } from '../../../tests/support/reportFixtures';
 import { TestReportScreen } from './TestReportScreen';
 
+// The list measures itself on animation frames, which would otherwise run outside `act`.
+jest.useFakeTimers();
+
 const ATTEMPT = {
   status: 'submitted',
   startedAt: 0,
