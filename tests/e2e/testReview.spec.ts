@@ -1,13 +1,8 @@
 import { SECOND_MS } from '@lamplight/domain';
 import type { Backend } from '../support/backend';
 import { expect, test } from '../support/e2e';
-import {
-  buildQuestions,
-  closeTest,
-  createAttempt,
-  createPublishedTest,
-  getAttempt,
-} from '../support/testFactory';
+import { buildQuestions } from '../support/questionFixtures';
+import { closeTest, createAttempt, createPublishedTest, getAttempt } from '../support/testFactory';
 import {
   answerQuestions,
   expectQuestion,

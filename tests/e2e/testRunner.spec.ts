@@ -5,7 +5,7 @@ import { createMediaControls } from '../../dev/fakes/media/controls';
 import { readStackAddress } from '../../dev/stack/environment';
 import { expect, test } from '../support/e2e';
 import { createExam } from '../support/examScenario';
-import { buildQuestions } from '../support/testFactory';
+import { buildQuestions } from '../support/questionFixtures';
 import {
   confirmStart,
   expectQuestion,

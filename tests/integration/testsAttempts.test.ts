@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@lamplight/domain';
 import { expectErrorCode, setUpBackend } from '../support/integration';
-import { buildQuestions } from '../support/testFactory';
+import { buildQuestions } from '../support/questionFixtures';
 import { createStartedScenario, createTestScenario } from '../support/testScenario';
 
 const backend = setUpBackend();

@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@lamplight/domain';
 import { rankTest } from '../../functions/src/tests/rankTest';
 import { expectErrorCode, setUpBackend } from '../support/integration';
-import { buildQuestions, getTest } from '../support/testFactory';
+import { buildQuestions } from '../support/questionFixtures';
+import { getTest } from '../support/testFactory';
 import { createTestScenario } from '../support/testScenario';
 
 jest.mock('firebase-functions/logger');

@@ -6,7 +6,7 @@ import { getButton, getOption } from '../e2e/pages/takingTests';
 import { captureLoadStates } from '../support/loadStates';
 import { createRankedTest } from '../support/performanceFactory';
 import { capture, expect, test } from '../support/screenshots';
-import { buildQuestions } from '../support/testFactory';
+import { buildQuestions } from '../support/questionFixtures';
 
 const LATEST_MOCK_NUMBER = 8;
 const REGRADED_MOCK_NUMBER = 6;

@@ -1,7 +1,7 @@
 import type { KeyedQuestion, Test } from '@lamplight/domain';
 import { createMemoryAttemptServer, STUDENT_ID, TEST_ID } from './memoryAttemptServer';
 import { createSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
-import { buildQuestions } from './testFactory';
+import { buildQuestions } from './questionFixtures';
 import type { ServiceOverrides } from './testServices';
 
 // For unit tests of the attempt sync. They need Jest's fake timers.

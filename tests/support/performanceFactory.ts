@@ -8,7 +8,8 @@ import {
 } from '@lamplight/domain';
 import { storeAttempts, type TestSettings } from '../../dev/testDocuments';
 import type { Dependencies } from '../../functions/src/dependencies';
-import { buildQuestions, closeTest, createPublishedTest } from './testFactory';
+import { buildQuestions } from './questionFixtures';
+import { closeTest, createPublishedTest } from './testFactory';
 
 /** Ten questions of 4 marks with penalty 1: the first five in Anatomy, the rest in Pharmacology. */
 export const SUBJECT_QUESTIONS = buildQuestions(10, index => ({

@@ -17,25 +17,7 @@ import {
 import { getDocument } from '../../functions/src/common/documents';
 import { closeAndRankTest } from '../../functions/src/tests/rankClosedTests';
 import type { Dependencies } from '../../functions/src/dependencies';
-
-/** Questions `q1`, `q2`… with four options, 4 marks and the key A, apart from `overrides`. */
-export function buildQuestions(
-  questionCount: number,
-  overrides: (index: number) => Partial<KeyedQuestion> = () => ({}),
-): KeyedQuestion[] {
-  return Array.from({ length: questionCount }, (_, index) => ({
-    id: `q${index + 1}`,
-    text: `Question text ${index + 1}`,
-    imageUrl: null,
-    options: ['First option', 'Second option', 'Third option', 'Fourth option'],
-    marks: 4,
-    subject: null,
-    correctIndexes: [0],
-    isBonus: false,
-    explanation: `Explanation ${index + 1}`,
-    ...overrides(index),
-  }));
-}
+import { buildQuestions } from './questionFixtures';
 
 /** By default: three questions, penalty 1, ten minutes, open from an hour ago for two hours. */
 export function createPublishedTest(

@@ -7,7 +7,7 @@ import {
   startScenario,
   TEST_ID,
 } from '../../../tests/support/attemptScenario';
-import { buildQuestions } from '../../../tests/support/testFactory';
+import { buildQuestions } from '../../../tests/support/questionFixtures';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

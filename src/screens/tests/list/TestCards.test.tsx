@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, type Test } from '@lamplight/domain';
 import { act, screen } from '@testing-library/react-native';
 import { createMemoryAttemptServer, TEST_ID } from '../../../../tests/support/memoryAttemptServer';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
-import { buildQuestions } from '../../../../tests/support/testFactory';
+import { buildQuestions } from '../../../../tests/support/questionFixtures';
 import { createAttemptSync } from '../../../store/attempts/attemptSync';
 import { useLocalAttempt } from '../common/useLocalAttempt';
 import { InProgressCard, OpenTestCard } from './TestCards';

@@ -1,4 +1,4 @@
-import { buildQuestions } from '../../../../tests/support/testFactory';
+import { buildQuestions } from '../../../../tests/support/questionFixtures';
 import { createReviewItems, filterReviewItems, listReviewFilters } from './reviewItems';
 
 const questions = buildQuestions(3);

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS, type Test } from '@lamplight/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryAttemptServer, TEST_ID } from '../../../../tests/support/memoryAttemptServer';
-import { buildQuestions } from '../../../../tests/support/testFactory';
+import { buildQuestions } from '../../../../tests/support/questionFixtures';
 import { renderWithServices } from '../../../../tests/support/renderWithServices';
 import * as textModule from '../../../components/Text';
 import type { ScreenProps } from '../../../navigation/types';
