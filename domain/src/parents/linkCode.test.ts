@@ -4,6 +4,11 @@ it.each(['ABCD2345', ' abcd 2345\n', 'abcd-2345', '\u200eABCD २३४५'])('a
   expect(linkCodeSchema.parse(text)).toBe('ABCD2345');
 });
 
+it('takes the code from a pasted share message', () => {
+  const message = "Follow ASHA RAJE's scores. Enter this link code: ABCD 2345 It works once.";
+  expect(linkCodeSchema.parse(message)).toBe('ABCD2345');
+});
+
 it.each([
   ['  ', 'required'],
   ['ABCD234', 'link_code_malformed'],

@@ -13,10 +13,12 @@ export const MAX_STUDENT_LINK_COUNT = 10;
 export const MAX_WARD_COUNT = 10;
 
 const LINK_CODE_PATTERN = new RegExp(`^[${LINK_CODE_ALPHABET}]{${LINK_CODE_LENGTH}}$`);
+/** A messaging app copies the whole shared message, in which the formatted code follows a colon. */
+const SHARED_CODE_PATTERN = /: ([A-Z2-9]{4} [A-Z2-9]{4})/;
 
 /** Ignores case, spaces, hyphens and the invisible marks that messaging apps add to copied text. */
 export function normalizeLinkCode(text: string): string {
-  return normalizeDigits(text)
+  return normalizeDigits(SHARED_CODE_PATTERN.exec(text)?.[1] ?? text)
     .replace(/[\s\-\p{Cf}]/gu, '')
     .toUpperCase();
 }
