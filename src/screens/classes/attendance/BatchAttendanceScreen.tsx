@@ -34,6 +34,10 @@ function BatchSummary({ batch }: { batch: Batch }): ReactNode {
   const state = useFetch(['batchAttendanceSummary', batch.id], () =>
     attendance.fetchBatchSummary(batch.id),
   );
+  // The banner and the list already say so.
+  if (state.status === 'offline') {
+    return null;
+  }
   return (
     <StateView
       isCompact

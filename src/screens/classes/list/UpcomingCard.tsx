@@ -23,7 +23,7 @@ export function UpcomingCard({ session }: { session: ClassSession }): ReactNode 
   const { id, title, startAt, durationMin, isSpecial, isoWeekdays } = session;
   const isToday = getIndiaDayStart(startAt) <= useServerTime(MINUTE_MS);
   const isRecurrenceShown = !isToday && isoWeekdays.length > 0;
-  const [clockTime, dayPeriod] = formatters.formatTime(startAt).split(' ');
+  const [clockTime, dayPeriod] = formatters.formatTime(startAt).split(/\s/);
 
   return (
     <Card
