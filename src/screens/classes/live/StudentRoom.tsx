@@ -31,8 +31,8 @@ import type { OwnHand } from './useOwnHand';
 import type { JoinedRoom } from './useRoom';
 import { useTrackSwitch } from './useTrackSwitch';
 
-/** Below this window width, the footer's labels need the room that their icons take. */
-const MIN_WIDTH_FOR_ICONS = 360;
+/** Below this window width, at a font scale of 1, the hand's label needs the width of Leave's icon. */
+const MIN_WIDTH_FOR_LEAVE_ICON = 375;
 
 function getHostActivity(host: RoomParticipant | undefined) {
   if (!host) {
@@ -54,7 +54,7 @@ interface StudentRoomProps {
 export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProps): ReactNode {
   const { t } = useTranslation();
   const userId = useProfile().id;
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const { width, fontScale } = useWindowDimensions();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const { connection, participants } = room;
   const isConnected = room.status === 'connected';
@@ -63,11 +63,6 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
   const setMicrophoneEnabled = useTrackSwitch(connection, 'microphone');
   useHeartbeat({ sessionId: session.id, isConnected, hasIntervalEnded, onRoomFull });
 
-  function lowerHand(): void {
-    hand.lower();
-    setMicrophoneEnabled(false);
-  }
-
   const self = participants.find(({ id }) => id === userId);
   const host = participants.find(({ isHost }) => isHost);
   const otherSpeakers = participants.filter(
@@ -75,6 +70,14 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
   );
   const isSpeaking = self?.tracks.microphone ?? false;
   const isRaised = hand.state === 'raised';
+
+  function lowerHand(): void {
+    hand.lower();
+    if (isSpeaking) {
+      setMicrophoneEnabled(false);
+    }
+  }
+
   const handLabel = t(`classes.hand.${isRaised ? 'lower' : 'raise'}`);
   const handProps = {
     // The rules deny a raise until the next attendance interval has opened.
@@ -123,7 +126,7 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
         <>
           {microphoneButton}
           <Button {...handProps} fill icon={Hand} label={handLabel} />
-          <LeaveButton hasIcon={hasIcons} />
+          <LeaveButton hasIcon={width / fontScale >= MIN_WIDTH_FOR_LEAVE_ICON} />
         </>
       }
     >
