@@ -3,6 +3,7 @@ import { getChromiumPath } from '../stack/prerequisites';
 import { getScriptCommand, runProcess, type CommandLine } from '../stack/processes';
 
 const JEST_COMMAND = ['jest', '--maxWorkers=2', '--selectProjects'] as const;
+const WITH_STACK_COMMAND = getScriptCommand('dev/commands/withStack.ts');
 
 const CHECKS: CommandLine[] = [
   ['npm', 'run', 'lint'],
@@ -10,14 +11,8 @@ const CHECKS: CommandLine[] = [
   ['npm', 'run', 'typecheck'],
   [...JEST_COMMAND, 'unit', 'component'],
   // Seeding is itself a check: it runs most handlers, and `npm run dev` depends on it.
-  [
-    ...getScriptCommand('dev/commands/withStack.ts'),
-    '--seed',
-    ...JEST_COMMAND,
-    'rules',
-    'integration',
-  ],
-  getScriptCommand('dev/commands/e2e.ts'),
+  [...WITH_STACK_COMMAND, '--seed', ...JEST_COMMAND, 'rules', 'integration'],
+  [...WITH_STACK_COMMAND, 'playwright', 'test'],
 ];
 
 runCommand(async () => {

@@ -1,7 +1,7 @@
 import type { BrowserContext, Page, Route } from '@playwright/test';
 import { switchOffline } from '../../../dev/preview/phoneControls';
 import { resources } from '../../../src/locales';
-import { trackChannels } from './trackChannels';
+import { trackListeners } from './trackListeners';
 
 /** The emulators and the fakes, as the preview addresses them. */
 export const BACKEND_URL_PATTERN = /^http:\/\/\w+\.localhost:/;
@@ -41,12 +41,12 @@ function setVisibilityState(value: string): void {
 
 /** Returns a device whose app has not started yet. */
 export async function createDevice(context: BrowserContext, previewUrl: string): Promise<Device> {
-  const terminateChannels = trackChannels(context);
+  const removeListeners = await trackListeners(context);
   const page = await context.newPage();
 
   async function closeApp(): Promise<void> {
     await page.goto(`${previewUrl}closed.html`);
-    await terminateChannels();
+    await removeListeners();
   }
 
   return {
