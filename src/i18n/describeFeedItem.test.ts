@@ -24,13 +24,13 @@ it.each(['en', 'hi'] as const)('has a distinct %s headline for every kind', lang
 
 it("gives a class's time", () => {
   expect(describeItem({ kind: 'class_changed', eventAt: TOMORROW_EVENING }).detail).toBe(
-    'Tomorrow, 7:00 pm',
+    'Tomorrow, 7:00\u00a0pm',
   );
 });
 
 it('gives the number of classes in a series', () => {
   const item = { kind: 'class_scheduled', eventAt: TOMORROW_EVENING, count: 12 };
-  expect(describeItem(item).detail).toBe('12 classes from tomorrow, 7:00 pm');
+  expect(describeItem(item).detail).toBe('12 classes from tomorrow, 7:00\u00a0pm');
 });
 
 it('tells a parent the ward, amount and due date of an invoice', () => {

@@ -7,7 +7,7 @@ const english = createFormatters(createI18n('en').t, 'en', () => NOW);
 const hindi = createFormatters(createI18n('hi').t, 'hi', () => NOW);
 
 it('formats a date and time as in India', () => {
-  expect(english.formatDateTime(Date.parse('2027-01-12T13:30Z'))).toBe('Tue 12 Jan, 7:00 pm');
+  expect(english.formatDateTime(Date.parse('2027-01-12T13:30Z'))).toBe('Tue 12 Jan, 7:00\u00a0pm');
 });
 
 it('changes the day at midnight in India', () => {
@@ -19,7 +19,7 @@ it('adds the year to a date in another year', () => {
 });
 
 it('lowercases a day name inside a sentence', () => {
-  expect(english.formatInlineDateTime(NOW)).toBe('today, 11:50 pm');
+  expect(english.formatInlineDateTime(NOW)).toBe('today, 11:50\u00a0pm');
 });
 
 it('formats a duration in hours and minutes', () => {

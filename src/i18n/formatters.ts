@@ -47,9 +47,9 @@ export function createFormatters(
     return formatPattern(epochMs, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
   }
 
-  // Hindi readers also write "am" and "pm".
+  // Hindi readers also write "am" and "pm". A no-break space keeps them on the time's line.
   function formatTime(epochMs: number): string {
-    return format(toIndiaDate(epochMs), 'h:mm aaa');
+    return format(toIndiaDate(epochMs), 'h:mm\u00a0aaa');
   }
 
   function findDayName(epochMs: number): string | undefined {

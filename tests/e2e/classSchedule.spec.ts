@@ -99,7 +99,7 @@ test.describe('the second class of a series', () => {
     await pressDialogButton(page, 'This and all following');
     await pickValue(page, 'Starts, Time', 'Time', START_AT + HOUR_MS);
     await pressButton(page, 'Save changes');
-    await expect(getVisibleText(page, /^8:00 pm – 9:00 pm/)).toBeVisible();
+    await expect(getVisibleText(page, /^8:00\spm – 9:00\spm/)).toBeVisible();
     await pressButton(page, 'Back');
     await expect(getClassCards(page, '8:00 pm')).toHaveCount(2);
   });

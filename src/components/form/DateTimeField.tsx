@@ -11,6 +11,8 @@ import { Field, FieldButton, type FieldProps } from './Field';
 
 type PickerMode = 'date' | 'time';
 
+const WIDTH_SHARES: Record<PickerMode, number> = { date: 6, time: 5 };
+
 interface DateTimeFieldProps extends FieldProps {
   mode?: PickerMode | 'datetime';
   value: number;
@@ -48,7 +50,7 @@ export function DateTimeField({
     <Field {...fieldProps}>
       <Row>
         {modes.map(buttonMode => (
-          <Column key={buttonMode} fill>
+          <Column key={buttonMode} style={{ flex: WIDTH_SHARES[buttonMode] }}>
             <FieldButton
               label={`${fieldProps.label}, ${buttons[buttonMode].name}`}
               valueText={buttons[buttonMode].valueText}
