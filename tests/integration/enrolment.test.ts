@@ -3,6 +3,7 @@ import {
   MAX_CONTACT_COUNT,
   MAX_USER_BATCH_COUNT,
 } from '@lamplight/domain';
+import { getFirstResult } from '../support/getFirstResult';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 import { createLinkedParent } from '../support/parentFactory';
 import { createPublishedTest } from '../support/testFactory';
@@ -86,9 +87,7 @@ describe('unenrolStudent', () => {
     const student = await backend.createStudent(batch);
     const { batches } = await backend.signIn(student);
     await unenrolStudent(student);
-    const read = new Promise((onData, onError) =>
-      batches.subscribeToBatch(batch.id)({ onData, onError }),
-    );
+    const read = getFirstResult(batches.subscribeToBatch(batch.id));
     await expectErrorCode(read, 'permission_denied');
   });
 

@@ -6,6 +6,7 @@ import {
   listInvoices,
   reportPayment,
 } from '../support/fees';
+import { getFirstResult } from '../support/getFirstResult';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 import { deliverPendingEvents, listFeed } from '../support/messaging';
 import { createLinkedParent } from '../support/parentFactory';
@@ -29,10 +30,6 @@ async function createBatchScenario(studentCount = 3) {
 
 async function listStatuses() {
   return (await listInvoices(backend)).map(invoice => invoice.status).sort();
-}
-
-function getFirstResult(subscribe) {
-  return new Promise((onData, onError) => subscribe({ onData, onError }));
 }
 
 describe('issueInvoices', () => {

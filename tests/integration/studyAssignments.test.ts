@@ -1,9 +1,10 @@
 import { DAY_MS, getSubmissionId, type Assignment } from '@lamplight/domain';
 import { updateLateFlag } from '../../functions/src/study/submissions';
 import type { Classroom } from '../support/factories';
+import { getFirstResult } from '../support/getFirstResult';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 import { deliverPendingEvents, listFeed } from '../support/messaging';
-import { readFirstResult, storeAssignment, storeSubmission } from '../support/study';
+import { storeAssignment, storeSubmission } from '../support/study';
 
 const backend = setUpBackend();
 let classroom: Classroom;
@@ -219,7 +220,7 @@ describe('queries', () => {
     const { assignments } = await backend.signIn(student);
 
     expect(
-      await readFirstResult(
+      await getFirstResult(
         assignments.subscribeToStudentAssignments(student.id, { batchIds: [batch.id] }, 10),
       ),
     ).toMatchObject([
@@ -232,7 +233,7 @@ describe('queries', () => {
     await backend.createStudents(classroom.batch, 40);
     await addSubmission();
     const { assignments } = await backend.signIn(classroom.teacher);
-    const roster = await readFirstResult(assignments.subscribeToRoster(assignment, 50));
+    const roster = await getFirstResult(assignments.subscribeToRoster(assignment, 50));
 
     expect(roster.filter(entry => entry.hasSubmitted)).toMatchObject([
       { studentId: classroom.student.id },

@@ -2,9 +2,10 @@ import type { Doubt } from '@lamplight/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { handleNewDoubt, handleNewReply } from '../../functions/src/study/doubts';
 import type { Classroom, TestUser } from '../support/factories';
+import { getFirstResult } from '../support/getFirstResult';
 import { setUpBackend } from '../support/integration';
 import { deliverPendingEvents, listFeed } from '../support/messaging';
-import { readFirstResult, storeDoubt } from '../support/study';
+import { storeDoubt } from '../support/study';
 
 const backend = setUpBackend();
 let classroom: Classroom;
@@ -89,7 +90,7 @@ describe('the app', () => {
     const { doubts } = await backend.signIn(classroom.teacher);
     await doubts.createReply(buildReply('a', classroom.teacher));
     await doubts.createReply(buildReply('a', classroom.teacher));
-    expect(await readFirstResult(doubts.subscribeToReplies(doubt, 10))).toHaveLength(1);
+    expect(await getFirstResult(doubts.subscribeToReplies(doubt, 10))).toHaveLength(1);
   });
 
   it('reports a refused doubt as permission_denied', async () => {
@@ -111,7 +112,7 @@ describe('the app', () => {
     const { doubts } = await backend.signIn(classroom.teacher);
     const filter = { batchIds: [classroom.batch.id], status: 'open' as const, subject };
 
-    const inbox = await readFirstResult(doubts.subscribeToInbox(filter, 10));
+    const inbox = await getFirstResult(doubts.subscribeToInbox(filter, 10));
     expect(inbox.map(({ id }) => id)).toEqual(expectedIds);
   });
 });

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@lamplight/domain';
 import type { Classroom } from '../support/factories';
+import { getFirstResult } from '../support/getFirstResult';
 import { expectErrorCode, setUpBackend } from '../support/integration';
 import { deliverPendingEvents, listFeed } from '../support/messaging';
-import { readFirstResult } from '../support/study';
 
 const backend = setUpBackend();
 const FIRST_FILE = { id: 'v1', url: 'memory://v1', sizeBytes: 10 };
@@ -130,7 +130,7 @@ describe('deleteMaterial', () => {
     const { materials } = await backend.signIn(classroom.student);
     const cursor = { modifiedAt: backend.clock.getTime() };
     expect(
-      await readFirstResult(materials.subscribeToChanges(classroom.batch.courseId, cursor, 10)),
+      await getFirstResult(materials.subscribeToChanges(classroom.batch.courseId, cursor, 10)),
     ).toMatchObject([{ id: 'a', isDeleted: true, url: null }]);
   });
 
@@ -159,6 +159,6 @@ it('continues a page of changes between materials with equal modifiedAt', async 
   const cursor = { modifiedAt: backend.clock.getTime(), id: 'b' };
 
   expect(
-    await readFirstResult(materials.subscribeToChanges(classroom.batch.courseId, cursor, 2)),
+    await getFirstResult(materials.subscribeToChanges(classroom.batch.courseId, cursor, 2)),
   ).toMatchObject([{ id: 'c' }]);
 });

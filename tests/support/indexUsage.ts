@@ -21,7 +21,6 @@ const EQUALITY_QUERIES = [
   'chatThreads: parentId, teacherId',
   'enrolments: batchId, studentId',
   'handRaises: sessionId, studentId',
-  'materials: authorId, type',
   'notificationEvents: content.kind, content.refId',
   'notifications: kind, refId',
   'notifications: read, refId, userId',

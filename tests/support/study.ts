@@ -1,7 +1,6 @@
 import type { Assignment, Doubt, Submission } from '@lamplight/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { storeFile } from '../../dev/seed/studyContent/storeFile';
-import type { Subscription } from '../../src/services/types';
 import type { Backend } from './backend';
 import type { Classroom } from './factories';
 import { buildAssignment, buildDoubt, buildSubmission, toStored } from './studyFactory';
@@ -76,13 +75,4 @@ export async function publishPdf(
     },
   });
   return materialId;
-}
-
-export async function readFirstResult<Data>(subscribe: Subscription<Data>): Promise<Data> {
-  let unsubscribe = () => {};
-  try {
-    return await new Promise((onData, onError) => (unsubscribe = subscribe({ onData, onError })));
-  } finally {
-    unsubscribe();
-  }
 }
