@@ -2,6 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 import { LOOPBACK_HOST } from '../../../dev/addresses';
 
 const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
+const REMOVAL_TIMEOUT_MS = 5000;
 
 /** One WebChannel session of the Firestore SDK. */
 interface Channel {
@@ -39,7 +40,8 @@ async function removeTargets({ url, sessionId, messages }: Channel): Promise<voi
 
   const query = new URLSearchParams({ VER: '8', SID: sessionId!, RID: '1', AID: '0' });
   const channelUrl = `http://${LOOPBACK_HOST}:${url.port}${LISTEN_PATH}?${query}`;
-  await (await fetch(channelUrl, { method: 'POST', body })).text();
+  const signal = AbortSignal.timeout(REMOVAL_TIMEOUT_MS);
+  await (await fetch(channelUrl, { method: 'POST', body, signal })).text();
 }
 
 /** The SDK terminates a channel with a beacon, after which its listeners cannot be removed. */
@@ -53,6 +55,8 @@ function disableBeacons(): void {
  */
 export async function trackListeners(context: BrowserContext): Promise<() => Promise<void>> {
   const channels: Channel[] = [];
+  const findChannel = (sessionId: string | null) =>
+    channels.findLast(channel => channel.sessionId === sessionId);
 
   await context.addInitScript(disableBeacons);
   context.on('request', request => {
@@ -65,7 +69,7 @@ export async function trackListeners(context: BrowserContext): Promise<() => Pro
       channels.push({ url, sessionId, messages: [] });
     }
     // A channel has no session ID until its second request.
-    const channel = channels.findLast(({ sessionId: id }) => id === sessionId || id === null);
+    const channel = findChannel(sessionId) ?? findChannel(null);
     if (channel) {
       channel.sessionId = sessionId;
       recordMessages(channel, request.postData() ?? '');
@@ -73,7 +77,8 @@ export async function trackListeners(context: BrowserContext): Promise<() => Pro
   });
 
   return async function removeListeners() {
-    // The emulator refuses the request for a channel that never opened.
-    await Promise.allSettled(channels.splice(0).map(removeTargets));
+    const openedChannels = channels.splice(0).filter(({ sessionId }) => sessionId !== null);
+    // The emulator refuses or ignores the request for a channel that it has closed.
+    await Promise.allSettled(openedChannels.map(removeTargets));
   };
 }
