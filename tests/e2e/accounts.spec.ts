@@ -1,11 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { expect, getSmsCode, test } from '../support/e2e';
 import { createUniqueId } from '../support/testProject';
+import { fillField, openTab, pressButton } from './pages/common';
 import {
   completeStudentProfile,
-  fillField,
-  openTab,
-  pressButton,
   signInWithEmail,
   signOut,
   signUpWithEmail,

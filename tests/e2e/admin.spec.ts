@@ -1,6 +1,7 @@
 import { expect, test } from '../support/e2e';
 import { createUniqueId } from '../support/testProject';
-import { enrolOpenPerson, fillField, openPerson, openTab, pressButton } from './pages/account';
+import { fillField, openTab, pressButton } from './pages/common';
+import { enrolOpenPerson, openPerson } from './pages/account';
 
 // The prefix sorts a name to the top of a list that other tests also fill.
 function createLeadingName(kind) {

@@ -3,8 +3,7 @@ import type { Backend } from '../support/backend';
 import { expect, test } from '../support/e2e';
 import { createLinkedParent } from '../support/parentFactory';
 import { createUniqueId } from '../support/testProject';
-import { pressButton } from './pages/account';
-import { getVisibleText } from './pages/messaging';
+import { getVisibleText, pressButton } from './pages/common';
 
 async function postAnnouncement(page: Page, title: string): Promise<void> {
   await page.getByRole('radio', { name: 'Exam date' }).click();

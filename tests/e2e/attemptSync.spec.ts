@@ -1,13 +1,12 @@
 import { expect, test } from '../support/e2e';
 import { createExam } from '../support/examScenario';
-import { openTab } from './pages/account';
+import { getButton, openTab } from './pages/common';
 import {
   answerQuestions,
   confirmSubmit,
   expectAnswersSaved,
   expectQuestion,
   expectScore,
-  getButton,
   getOption,
   startTest,
 } from './pages/takingTests';

@@ -1,8 +1,7 @@
 import { recordClass } from '../support/classFactory';
 import { expect, test } from '../support/e2e';
 import { createLinkedParent } from '../support/parentFactory';
-import { pressButton } from './pages/account';
-import { getVisibleText } from './pages/classes';
+import { getLastVisibleText, pressButton } from './pages/common';
 
 test('shows a parent the class that their ward missed', async ({ backend, openDevice }) => {
   const classroom = await backend.createClassroom();
@@ -11,5 +10,5 @@ test('shows a parent the class that their ward missed', async ({ backend, openDe
 
   const { page } = await openDevice(parent);
   await pressButton(page, /^Class attendance/);
-  await expect(getVisibleText(page, /Didn't join$/)).toBeVisible();
+  await expect(getLastVisibleText(page, /Didn't join$/)).toBeVisible();
 });

@@ -1,9 +1,8 @@
 import { test } from '../support/authorFixture';
 import { buildDraftQuestion, buildDraftQuestions, formatPaper } from '../support/draftFactory';
 import { expect } from '../support/e2e';
-import { fillField, pressButton } from './pages/account';
+import { chooseFile, fillField, pressButton } from './pages/common';
 import {
-  chooseFile,
   fillQuestion,
   importPaper,
   openDraft,

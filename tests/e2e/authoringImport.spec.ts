@@ -2,10 +2,8 @@ import { questionBank } from '../../dev/seed/questionBank';
 import { test } from '../support/authorFixture';
 import { buildDraftQuestions, formatPaper } from '../support/draftFactory';
 import { expect } from '../support/e2e';
-import { fillField, openTab, pressButton } from './pages/account';
+import { chooseFile, chooseRadio, fillField, openTab, pressButton } from './pages/common';
 import {
-  chooseFile,
-  chooseRadio,
   fillQuestion,
   importPaper,
   openDraft,

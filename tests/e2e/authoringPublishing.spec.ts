@@ -1,8 +1,8 @@
 import { DAY_MS, formatIndiaIsoDate, HOUR_MS, parseIndiaDateTime } from '@lamplight/domain';
 import { test } from '../support/authorFixture';
 import { expect } from '../support/e2e';
-import { fillField, pressButton } from './pages/account';
-import { chooseRadio, publishDraft } from './pages/authoring';
+import { chooseRadio, fillField, pressButton } from './pages/common';
+import { publishDraft } from './pages/authoring';
 
 test('a test is scheduled for a later time', async ({ author }) => {
   const { page } = author;

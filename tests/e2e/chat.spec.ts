@@ -2,13 +2,8 @@ import { MESSAGE_PAGE_SIZE, MINUTE_MS } from '@lamplight/domain';
 import type { Backend } from '../support/backend';
 import { expect, test } from '../support/e2e';
 import { createChatScenario, storeMessage, waitForFeedItems } from '../support/messaging';
-import {
-  getBell,
-  getVisibleText,
-  openChatInbox,
-  openTeacherThread,
-  sendMessage,
-} from './pages/messaging';
+import { getVisibleText } from './pages/common';
+import { getBell, openChatInbox, openTeacherThread, sendMessage } from './pages/messaging';
 
 async function listStoredTexts({ firestore }: Backend, threadId: string): Promise<string[]> {
   const { docs } = await firestore.collection('messages').where('threadId', '==', threadId).get();

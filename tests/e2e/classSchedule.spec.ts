@@ -9,8 +9,15 @@ import type { Page } from '@playwright/test';
 import { format } from 'date-fns/format';
 import { scheduleClass } from '../support/classFactory';
 import { expect, test } from '../support/e2e';
-import { fillField, openTab, pressButton } from './pages/account';
-import { choosePill, getVisibleText, pickValue, pressDialogButton } from './pages/classes';
+import {
+  choosePill,
+  fillField,
+  getLastVisibleText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from './pages/common';
+import { pickValue } from './pages/classes';
 
 const START_AT = getIndiaDayStart(Date.now()) + 2 * DAY_MS + 19 * HOUR_MS;
 const THREE_WEEKS = {
@@ -57,7 +64,7 @@ test('schedules the dates that the preview of a series shows', async ({ backend,
   await fillSchedule(page, 'Burns');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await pickValue(page, 'Until', 'Date', THREE_WEEKS.lastDayAt);
-  await expect(getVisibleText(page, '3 classes')).toBeVisible();
+  await expect(getLastVisibleText(page, '3 classes')).toBeVisible();
   await pressButton(page, 'Schedule 3 classes');
   await expect(getClassCards(page)).toHaveCount(3);
 });
@@ -67,7 +74,7 @@ test('asks before saving a class that clashes', async ({ backend, openDevice }) 
   await scheduleClass(backend, classroom, { startAt: START_AT });
   const { page } = await openDevice(classroom.teacher);
   await fillSchedule(page, 'Burns');
-  await expect(getVisibleText(page, 'Clashes with another class')).toBeVisible();
+  await expect(getLastVisibleText(page, 'Clashes with another class')).toBeVisible();
   await pressButton(page, 'Schedule');
   await pressDialogButton(page, 'Save anyway');
   await expect(getClassCards(page)).toBeVisible();
@@ -99,7 +106,7 @@ test.describe('the second class of a series', () => {
     await pressDialogButton(page, 'This and all following');
     await pickValue(page, 'Starts, Time', 'Time', START_AT + HOUR_MS);
     await pressButton(page, 'Save changes');
-    await expect(getVisibleText(page, /^8:00\spm – 9:00\spm/)).toBeVisible();
+    await expect(getLastVisibleText(page, /^8:00\spm – 9:00\spm/)).toBeVisible();
     await pressButton(page, 'Back');
     await expect(getClassCards(page, '8:00 pm')).toHaveCount(2);
   });
@@ -109,7 +116,7 @@ test.describe('the second class of a series', () => {
     await pressButton(page, 'Cancel class');
     await pressDialogButton(page, 'Only this class');
     await pressDialogButton(page, 'Cancel class');
-    await expect(getVisibleText(page, 'The teacher cancelled this class')).toBeVisible();
+    await expect(getLastVisibleText(page, 'The teacher cancelled this class')).toBeVisible();
     await pressButton(page, 'Back');
     await expect(getClassCards(page)).toHaveCount(2);
   });

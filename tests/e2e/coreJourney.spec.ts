@@ -2,12 +2,11 @@ import { MINUTE_MS } from '@lamplight/domain';
 import { buildDraftQuestions } from '../support/draftFactory';
 import { expect, test } from '../support/e2e';
 import { createUniqueId } from '../support/testProject';
+import { fillField, pressButton } from './pages/common';
 import {
   completeStudentProfile,
   enrolOpenPerson,
-  fillField,
   openPerson,
-  pressButton,
   signUpWithEmail,
 } from './pages/account';
 import { fillQuestion, publishDraft, startNewTest } from './pages/authoring';

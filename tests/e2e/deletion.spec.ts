@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { format } from 'date-fns/format';
 import { expect, test } from '../support/e2e';
 import { createUniqueId } from '../support/testProject';
-import { openTab, pressButton } from './pages/account';
-import { confirmDialog, expectVisibleText, findCard } from './pages/fees';
+import { getVisibleText, openTab, pressButton, pressDialogButton } from './pages/common';
+import { findCard } from './pages/fees';
 
 async function openDeletionScreen(page: Page) {
   await openTab(page, 'More');
@@ -30,8 +30,8 @@ test("acceptance 12: a request appears in the admin's list with its dates", asyn
   const { page } = await openDevice(student);
   await openDeletionScreen(page);
   await pressButton(page, 'Request data deletion');
-  await confirmDialog(page, 'Send request');
-  await expectVisibleText(page, /^Your data will be deleted by/);
+  await pressDialogButton(page, 'Send request');
+  await expect(getVisibleText(page, /^Your data will be deleted by/)).toBeVisible();
 
   const { page: adminPage } = await openDevice(await backend.createUser('admin'));
   await openRequestList(adminPage);
@@ -52,7 +52,7 @@ test('a user withdraws a request', async ({ backend, openDevice }) => {
 
   await pressButton(page, 'Withdraw request');
 
-  await expectVisibleText(page, "You're in control");
+  await expect(getVisibleText(page, "You're in control")).toBeVisible();
 });
 
 test('completing a request signs the user out', async ({ backend, openDevice }) => {
@@ -66,7 +66,7 @@ test('completing a request signs the user out', async ({ backend, openDevice }) 
   await openRequestList(page);
 
   await pressButton(page, `Delete data: ${name}`);
-  await confirmDialog(page, 'Delete for good');
+  await pressDialogButton(page, 'Delete for good');
 
   await expect(page.getByRole('button', { name: `View: ${name}` })).toBeHidden();
   await expect(studentPage.getByRole('button', { name: 'Send code' })).toBeVisible();

@@ -12,14 +12,9 @@ import { expect, test } from '../support/e2e';
 import { createInvoiceScenario, reportPayment } from '../support/fees';
 import { createLinkedParent } from '../support/parentFactory';
 import { createUniqueId } from '../support/testProject';
-import { fillField, openPerson, openTab, pressButton } from './pages/account';
-import {
-  confirmDialog,
-  expectVisibleText,
-  findCard,
-  getPaymentSheet,
-  submitPayment,
-} from './pages/fees';
+import { fillField, getVisibleText, openTab, pressButton, pressDialogButton } from './pages/common';
+import { openPerson } from './pages/account';
+import { findCard, getPaymentSheet, submitPayment } from './pages/fees';
 
 const paymentControls = createPaymentControls(getFakeUrl(readStackAddress(), 'payments'));
 
@@ -32,11 +27,11 @@ test('acceptance 10: a payment is pending until the webhook arrives, and then pa
 
   await pressButton(page, 'Pay: January tuition');
   await submitPayment(page, 'delay');
-  await expectVisibleText(page, 'Confirming your payment');
-  await expectVisibleText(page, 'Pending');
+  await expect(getVisibleText(page, 'Confirming your payment')).toBeVisible();
+  await expect(getVisibleText(page, 'Pending')).toBeVisible();
 
   await paymentControls.releaseWebhooks((await getInvoice()).orderId);
-  await expectVisibleText(page, 'Paid');
+  await expect(getVisibleText(page, 'Paid')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
 });
 
@@ -49,11 +44,11 @@ test('acceptance 10: a declined payment shows failed, and Retry pays it', async 
 
   await pressButton(page, 'Pay: January tuition');
   await submitPayment(page, 'decline');
-  await expectVisibleText(page, 'Failed');
+  await expect(getVisibleText(page, 'Failed')).toBeVisible();
 
   await pressButton(page, 'Retry payment');
   await submitPayment(page, 'succeed');
-  await expectVisibleText(page, 'Paid');
+  await expect(getVisibleText(page, 'Paid')).toBeVisible();
 });
 
 for (const scenario of ['repeat', 'reorder'] as const) {
@@ -62,7 +57,7 @@ for (const scenario of ['repeat', 'reorder'] as const) {
     const { page } = await openDevice(student);
     await pressButton(page, 'Pay: January tuition');
     await submitPayment(page, scenario);
-    await expectVisibleText(page, 'Paid');
+    await expect(getVisibleText(page, 'Paid')).toBeVisible();
   });
 }
 
@@ -72,7 +67,7 @@ test('a parent continues the payment that the student left', async ({ backend, o
   const { page: studentPage } = await openDevice(student);
   await pressButton(studentPage, 'Pay: January tuition');
   await getPaymentSheet(studentPage).getByRole('button', { name: 'Close' }).click();
-  await expectVisibleText(studentPage, 'A payment was started');
+  await expect(getVisibleText(studentPage, 'A payment was started')).toBeVisible();
   const { orderId } = await getInvoice();
 
   const { page } = await openDevice(parent);
@@ -81,7 +76,7 @@ test('a parent continues the payment that the student left', async ({ backend, o
   await pressButton(page, 'Continue payment');
   await submitPayment(page, 'succeed');
 
-  await expectVisibleText(studentPage, 'Paid');
+  await expect(getVisibleText(studentPage, 'Paid')).toBeVisible();
   expect((await getInvoice()).orderId).toBe(orderId);
 });
 
@@ -121,8 +116,8 @@ test("an admin bills a batch, and a student's Home shows it", async ({ backend, 
   await fillField(page, 'What is it for?', 'Mock series');
   await fillField(page, 'Amount for each student', '₹4,500.50');
   await pressButton(page, 'Issue invoice');
-  await confirmDialog(page, 'Issue invoice');
-  await expectVisibleText(page, 'Invoice issued.');
+  await pressDialogButton(page, 'Issue invoice');
+  await expect(getVisibleText(page, 'Invoice issued.')).toBeVisible();
 
   const { page: studentPage } = await openDevice(student);
   await expect(studentPage.getByRole('button', { name: /^Mock series, ₹4,500.50/ })).toBeVisible();
@@ -135,9 +130,9 @@ test("an admin cancels an invoice from the student's profile", async ({ backend,
 
   await pressButton(page, /^January tuition/);
   await pressButton(page, 'Cancel invoice');
-  await confirmDialog(page, 'Cancel invoice');
+  await pressDialogButton(page, 'Cancel invoice');
 
-  await expectVisibleText(page, 'Cancelled');
+  await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
 });
 
 test('an admin marks a second payment as refunded', async ({ backend, openDevice }) => {
@@ -149,7 +144,7 @@ test('an admin marks a second payment as refunded', async ({ backend, openDevice
 
   await pressButton(page, /to refund/);
   await findCard(page, paymentId).getByRole('button', { name: 'Mark refunded' }).click();
-  await confirmDialog(page, 'Mark refunded');
+  await pressDialogButton(page, 'Mark refunded');
 
   await expect(page.getByText(paymentId)).toBeHidden();
 });

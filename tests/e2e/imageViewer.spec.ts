@@ -1,7 +1,7 @@
 import { drawNotebookPage } from '../../dev/seed/studyContent/drawing';
 import { expect, test } from '../support/e2e';
 import { storeDoubt } from '../support/study';
-import { openTab, pressButton } from './pages/account';
+import { openTab, pressButton } from './pages/common';
 import { getMediaControls } from './pages/study';
 
 const SCREEN_WIDTH = 390;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/e2e';
 import { buildAnswers, createRankedTest } from '../support/performanceFactory';
 import { createThreeTests } from '../support/performanceScenario';
-import { pressButton } from './pages/account';
+import { getButton, pressButton } from './pages/common';
 import {
   expectChartValues,
   getChart,
@@ -11,7 +11,6 @@ import {
   selectMetric,
   touchChartPoint,
 } from './pages/performance';
-import { getButton } from './pages/takingTests';
 
 async function selectLeaderboard(page: Page, title: string) {
   await page.getByRole('button', { name: 'Choose a leaderboard' }).click();

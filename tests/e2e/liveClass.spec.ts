@@ -3,8 +3,14 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getAttendanceReference } from '../../functions/src/classes/attendanceDocuments';
 import { fillRoom, findAttendance, scheduleClass, startClass } from '../support/classFactory';
 import { expect, test, waitUntil } from '../support/e2e';
-import { openTab, pressButton } from './pages/account';
-import { choosePill, getVisibleText, joinFromHome, pressDialogButton } from './pages/classes';
+import {
+  choosePill,
+  getLastVisibleText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from './pages/common';
+import { joinFromHome } from './pages/classes';
 
 /** Opens a live class on the student's device. */
 async function openAsStudent({ backend, openDevice }) {
@@ -21,7 +27,7 @@ async function openAsBoth({ backend, openDevice }) {
   const scenario = await openAsStudent({ backend, openDevice });
   const { page: teacherPage } = await openDevice(scenario.teacher);
   await pressButton(teacherPage, 'Return to class');
-  await expect(getVisibleText(teacherPage, 'No raised hands')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'No raised hands')).toBeVisible();
   return { ...scenario, teacherPage };
 }
 
@@ -29,7 +35,7 @@ async function inviteStudent({ backend, openDevice }) {
   const scenario = await openAsBoth({ backend, openDevice });
   await pressButton(scenario.studentPage, 'Raise hand');
   await pressButton(scenario.teacherPage, 'Unmute: Test student');
-  await expect(getVisibleText(scenario.teacherPage, 'Asked to unmute')).toBeVisible();
+  await expect(getLastVisibleText(scenario.teacherPage, 'Asked to unmute')).toBeVisible();
   return scenario;
 }
 
@@ -42,18 +48,18 @@ test("acceptance 3: a raised hand enters the teacher's queue, and the button res
   const { page: teacherPage } = await openDevice(classroom.teacher);
   const { page: studentPage } = await openDevice(classroom.student);
   await pressButton(teacherPage, 'Start class');
-  await expect(getVisibleText(teacherPage, 'No raised hands')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'No raised hands')).toBeVisible();
   await openTab(studentPage, 'Classes');
   await choosePill(studentPage, 'Live now 1');
   await pressButton(studentPage, 'Join class');
 
   await pressButton(studentPage, 'Raise hand');
   await expect(studentPage.getByRole('button', { name: 'Lower hand' })).toBeVisible();
-  await expect(getVisibleText(teacherPage, 'Test student')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'Test student')).toBeVisible();
 
   await pressButton(teacherPage, 'Answered: Test student');
   await expect(studentPage.getByRole('button', { name: 'Raise hand' })).toBeVisible();
-  await expect(getVisibleText(teacherPage, 'No raised hands')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'No raised hands')).toBeVisible();
 });
 
 test('turns the microphone on when the student accepts, and off once answered', async ({
@@ -62,7 +68,7 @@ test('turns the microphone on when the student accepts, and off once answered', 
 }) => {
   const { studentPage, teacherPage } = await inviteStudent({ backend, openDevice });
   await pressDialogButton(studentPage, 'Unmute');
-  await expect(getVisibleText(teacherPage, 'Speaking')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'Speaking')).toBeVisible();
   await pressButton(teacherPage, 'Answered: Test student');
   await expect(studentPage.getByRole('button', { name: 'Turn mic on' })).toBeDisabled();
 });
@@ -79,10 +85,10 @@ test('keeps the hand raised when the student declines to unmute', async ({
 test('returns to Classes and lowers the hand on Leave', async ({ backend, openDevice }) => {
   const { studentPage, teacherPage } = await openAsBoth({ backend, openDevice });
   await pressButton(studentPage, 'Raise hand');
-  await expect(getVisibleText(teacherPage, 'Test student')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'Test student')).toBeVisible();
   await pressButton(studentPage, 'Leave');
   await expect(studentPage.getByRole('heading', { name: 'Classes', exact: true })).toBeVisible();
-  await expect(getVisibleText(teacherPage, 'No raised hands')).toBeVisible();
+  await expect(getLastVisibleText(teacherPage, 'No raised hands')).toBeVisible();
 });
 
 test('waits for a host who dropped out, until the host rejoins', async ({
@@ -90,12 +96,12 @@ test('waits for a host who dropped out, until the host rejoins', async ({
   openDevice,
 }) => {
   const { studentPage, teacherPage } = await openAsBoth({ backend, openDevice });
-  await expect(getVisibleText(studentPage, 'Camera is off')).toBeVisible();
+  await expect(getLastVisibleText(studentPage, 'Camera is off')).toBeVisible();
   await teacherPage.reload();
-  await expect(getVisibleText(studentPage, 'Waiting for the teacher')).toBeVisible();
+  await expect(getLastVisibleText(studentPage, 'Waiting for the teacher')).toBeVisible();
   await pressButton(teacherPage, 'Return to class');
   await pressButton(teacherPage, 'Share screen');
-  await expect(getVisibleText(studentPage, /^• /)).toBeVisible();
+  await expect(getLastVisibleText(studentPage, /^• /)).toBeVisible();
 });
 
 test('shows attendance, then the recording, after the teacher ends the class', async ({
@@ -105,8 +111,8 @@ test('shows attendance, then the recording, after the teacher ends the class', a
   const { studentPage, teacherPage } = await openAsBoth({ backend, openDevice });
   await pressButton(teacherPage, 'End class');
   await pressDialogButton(teacherPage, 'End for everyone');
-  await expect(getVisibleText(studentPage, 'This class has ended')).toBeVisible();
-  await expect(getVisibleText(studentPage, /^\d+ min · \d+%$/)).toBeVisible();
+  await expect(getLastVisibleText(studentPage, 'This class has ended')).toBeVisible();
+  await expect(getLastVisibleText(studentPage, /^\d+ min · \d+%$/)).toBeVisible();
   await pressButton(studentPage, 'Watch recording');
   await expect(studentPage.getByRole('slider', { name: 'Video position' })).toBeAttached();
 });
@@ -118,7 +124,7 @@ test('shows a class that started in the background as live on return', async ({
   const classroom = await backend.createClassroom();
   const { id } = await scheduleClass(backend, classroom, { startAt: Date.now() + 5 * MINUTE_MS });
   const device = await openDevice(classroom.student);
-  await expect(getVisibleText(device.page, 'Next class')).toBeVisible();
+  await expect(getLastVisibleText(device.page, 'Next class')).toBeVisible();
   // A suspended app also loses its connection.
   await device.setAppState('background');
   await device.goOffline();
@@ -134,7 +140,7 @@ test('opens a new interval when the student reconnects after a long gap', async 
 }) => {
   const { session, student, device, getAttendance } = await openAsStudent({ backend, openDevice });
   await device.goOffline();
-  await expect(getVisibleText(device.page, 'Reconnecting')).toBeVisible();
+  await expect(getLastVisibleText(device.page, 'Reconnecting')).toBeVisible();
   const leftAt = Date.now() - 2 * MAX_HEARTBEAT_GAP_MS;
   const joinedAt = leftAt - MINUTE_MS;
   await getAttendanceReference(backend.firestore, session.id, student.id).update({
@@ -162,7 +168,7 @@ test('refuses a full room, and admits on Retry after a classmate leaves', async 
   const { page } = await openDevice(classroom.student);
   const [classmate] = await fillRoom(backend, classroom.batch, session);
   await pressButton(page, 'Join class');
-  await expect(getVisibleText(page, 'This class is full')).toBeVisible();
+  await expect(getLastVisibleText(page, 'This class is full')).toBeVisible();
   await getAttendanceReference(backend.firestore, session.id, classmate.id).update({
     isPresent: false,
   });

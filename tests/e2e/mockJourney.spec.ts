@@ -5,14 +5,13 @@ import { getPaper } from '../../functions/src/tests/paper';
 import { formatPaper } from '../support/draftFactory';
 import { expect, test } from '../support/e2e';
 import { createAttempt } from '../support/testFactory';
-import { pressButton } from './pages/account';
+import { chooseRadio, pressButton } from './pages/common';
 import { importPaper, publishDraft, startNewTest } from './pages/authoring';
 import {
   confirmRegrade,
   expectRankList,
   getStat,
   openReport,
-  selectPill,
   toggleOptions,
 } from './pages/reports';
 import {
@@ -99,7 +98,7 @@ test('a mock of 100 questions is imported, taken, closed, regraded and reranked'
   });
 
   await test.step('both see the new ranks', async () => {
-    await selectPill(teacherPage, 'Students');
+    await chooseRadio(teacherPage, 'Students');
     await expectRankList(teacherPage, [
       ['Zoya Khan', 1, '91'],
       ['Neha Singh', 2, '61'],

@@ -5,7 +5,8 @@ import { expect, test, waitUntil } from '../support/e2e';
 import type { Classroom } from '../support/factories';
 import { enqueueEvent, waitForFeedItems } from '../support/messaging';
 import { createUniqueId } from '../support/testProject';
-import { getBell, getVisibleText } from './pages/messaging';
+import { getVisibleText } from './pages/common';
+import { getBell } from './pages/messaging';
 
 function announce(backend: Backend, { teacher, batch }: Classroom, title: string): Promise<void> {
   return backend.invokeAs(teacher, 'saveAnnouncement', {

@@ -5,14 +5,9 @@ import { waitForFeedItems } from '../support/messaging';
 import { createLinkedParent } from '../support/parentFactory';
 import { buildAnswers, createRankedTest } from '../support/performanceFactory';
 import { createUniqueId } from '../support/testProject';
-import {
-  fillField,
-  openPerson,
-  pressButton,
-  signUpWithEmail,
-  submitParentProfile,
-} from './pages/account';
-import { getVisibleText, openChatInbox, sendMessage } from './pages/messaging';
+import { fillField, getVisibleText, pressButton } from './pages/common';
+import { openPerson, signUpWithEmail, submitParentProfile } from './pages/account';
+import { openChatInbox, sendMessage } from './pages/messaging';
 import { expectScore } from './pages/takingTests';
 
 /** The ward scored 28 of 40, which is 70% and rank 2 of 2. */

@@ -3,8 +3,8 @@ import { getFunctionUrl } from '../../dev/addresses';
 import { readStackAddress } from '../../dev/stack/environment';
 import { recordClass } from '../support/classFactory';
 import { expect, test } from '../support/e2e';
-import { openTab, pressButton } from './pages/account';
-import { choosePill, getVideoState } from './pages/classes';
+import { choosePill, openTab, pressButton } from './pages/common';
+import { getVideoState } from './pages/classes';
 
 function getRecordingCard(page: Page) {
   return page.getByRole('button', { name: /^Fluids and electrolytes, Today/ });

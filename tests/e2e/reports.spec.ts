@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test as baseTest } from '../support/e2e';
 import { closeTest, createAttempt, createPublishedTest } from '../support/testFactory';
-import { pressButton } from './pages/account';
+import { chooseRadio, pressButton } from './pages/common';
 import {
   confirmRegrade,
   expectRankList,
   getStat,
   openReport,
-  selectPill,
   toggleOptions,
 } from './pages/reports';
 import { expectScore } from './pages/takingTests';
@@ -53,8 +52,8 @@ test('the counts of an open test follow the students', async ({ backend, report 
 test('the absent list names the student without an attempt', async ({ report }) => {
   await report.closeTest();
 
-  await selectPill(report.page, 'Students');
-  await selectPill(report.page, 'Absent 1');
+  await chooseRadio(report.page, 'Students');
+  await chooseRadio(report.page, 'Absent 1');
 
   await expect(report.page.getByText(report.student.name)).toBeVisible();
 });
@@ -62,7 +61,7 @@ test('the absent list names the student without an attempt', async ({ report }) 
 test("a row of the rank list opens that student's answers", async ({ report }) => {
   const { page } = report;
   await report.closeTest();
-  await selectPill(page, 'Students');
+  await chooseRadio(page, 'Students');
 
   await page.getByRole('button', { name: 'Zoya Khan, rank 1' }).click();
   await expectScore(page, '7', 12);
@@ -90,7 +89,7 @@ test('the export keeps Hindi names, text and negative numbers', async ({ report 
 test('a bonus question gives its marks to wrong and blank answers', async ({ report }) => {
   const { page } = report;
   await report.closeTest();
-  await selectPill(page, 'Questions');
+  await chooseRadio(page, 'Questions');
   await page.getByRole('button', { name: 'Question 3,' }).click();
   await pressButton(page, 'Correct the key');
 
@@ -99,7 +98,7 @@ test('a bonus question gives its marks to wrong and blank answers', async ({ rep
   await confirmRegrade(page);
 
   await pressButton(page, 'Back');
-  await selectPill(page, 'Students');
+  await chooseRadio(page, 'Students');
   await expectRankList(page, [
     ['Zoya Khan', 1, '12'],
     ['प्रिया श्रीवास्तव', 2, '8'],
@@ -109,7 +108,7 @@ test('a bonus question gives its marks to wrong and blank answers', async ({ rep
 
 test('leaving a changed key asks first', async ({ report }) => {
   const { page } = report;
-  await selectPill(page, 'Questions');
+  await chooseRadio(page, 'Questions');
   await page.getByRole('button', { name: 'Question 1,' }).click();
   await pressButton(page, 'Correct the key');
   await toggleOptions(page, 'B');

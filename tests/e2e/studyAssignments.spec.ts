@@ -2,15 +2,8 @@ import { HOUR_MS } from '@lamplight/domain';
 import { expect, test } from '../support/e2e';
 import { waitForFeedItems } from '../support/messaging';
 import { storeAssignment, storeSubmission } from '../support/study';
-import { fillField, openTab, pressButton } from './pages/account';
-import { chooseRadio } from './pages/authoring';
-import {
-  expectText,
-  getMediaControls,
-  openAssignment,
-  openNotification,
-  pickPhotos,
-} from './pages/study';
+import { chooseRadio, expectText, fillField, openTab, pressButton } from './pages/common';
+import { getMediaControls, openAssignment, openNotification, pickPhotos } from './pages/study';
 
 async function openSubmission(page, studentName: string) {
   await openTab(page, 'Inbox');

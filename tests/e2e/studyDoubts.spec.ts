@@ -1,8 +1,7 @@
 import { expect, test } from '../support/e2e';
 import { storeDoubt } from '../support/study';
-import { fillField, openTab, pressButton } from './pages/account';
-import { chooseRadio } from './pages/authoring';
-import { denyCamera, expectText, openNotification, pickPhotos } from './pages/study';
+import { chooseRadio, expectText, fillField, openTab, pressButton } from './pages/common';
+import { denyCamera, openNotification, pickPhotos } from './pages/study';
 
 async function askDoubt(page, text: string) {
   await openTab(page, 'Doubts');

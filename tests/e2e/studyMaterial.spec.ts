@@ -1,15 +1,15 @@
 import { expect, test } from '../support/e2e';
 import { waitForFeedItems } from '../support/messaging';
 import { publishPdf } from '../support/study';
-import { fillField, openTab, pressButton } from './pages/account';
-import { chooseFile, chooseRadio } from './pages/authoring';
 import {
-  buildPdf,
+  chooseFile,
+  chooseRadio,
   expectText,
-  getMediaControls,
-  openMaterial,
-  openNotification,
-} from './pages/study';
+  fillField,
+  openTab,
+  pressButton,
+} from './pages/common';
+import { buildPdf, getMediaControls, openMaterial, openNotification } from './pages/study';
 
 function choosePdf(page, buttonName: string, pageCount: number) {
   return chooseFile(page.getByRole('button', { name: buttonName, exact: true }), {

@@ -1,11 +1,11 @@
 import { expect, test } from '../support/e2e';
 import { buildAnswers } from '../support/performanceFactory';
 import { createAttempt, createPublishedTest } from '../support/testFactory';
+import { getButton } from './pages/common';
 import {
   answerQuestions,
   expectRank,
   expectScore,
-  getButton,
   openResult,
   startTest,
 } from './pages/takingTests';

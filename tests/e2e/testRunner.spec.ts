@@ -6,10 +6,10 @@ import { readStackAddress } from '../../dev/stack/environment';
 import { expect, test } from '../support/e2e';
 import { createExam } from '../support/examScenario';
 import { buildQuestions } from '../support/questionFixtures';
+import { getButton } from './pages/common';
 import {
   confirmStart,
   expectQuestion,
-  getButton,
   getOption,
   openInstructions,
   startTest,

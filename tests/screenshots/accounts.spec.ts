@@ -1,8 +1,8 @@
 import { MAX_OTP_FAILURE_COUNT } from '@lamplight/domain';
 import { randomInt } from 'node:crypto';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins';
-import { fillField, openEmailLink, openTab, pressButton } from '../e2e/pages/account';
-import { expectVisibleText } from '../e2e/pages/fees';
+import { fillField, getVisibleText, openTab, pressButton } from '../e2e/pages/common';
+import { openEmailLink } from '../e2e/pages/account';
 import { getSmsCode } from '../support/e2e';
 import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 import { createUniqueId } from '../support/testProject';
@@ -12,7 +12,7 @@ test('phone sign-in', async ({ openDevice, t }) => {
   const { page } = device;
   await fillField(page, t('auth.phone.label'), '12345');
   await pressButton(page, t('auth.phone.sendCode'));
-  await expectVisibleText(page, t('errors.phone_invalid'));
+  await expect(getVisibleText(page, t('errors.phone_invalid'))).toBeVisible();
   await capture(page, 'phone-invalid');
 
   const digits = `8${randomInt(100_000_000, 999_999_999)}`;
@@ -20,7 +20,7 @@ test('phone sign-in', async ({ openDevice, t }) => {
   await capture(page, 'phone-content');
   await device.goOffline();
   await pressButton(page, t('auth.phone.sendCode'));
-  await expectVisibleText(page, t('errors.offline'));
+  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'phone-offline');
   await device.goOnline();
   await expect(page.getByText(t('auth.offline'))).toBeHidden();
@@ -31,11 +31,11 @@ test('phone sign-in', async ({ openDevice, t }) => {
   const wrongCode = (await getSmsCode(`+91${digits}`)) === '000000' ? '111111' : '000000';
   for (let count = MAX_OTP_FAILURE_COUNT - 1; count > 0; count--) {
     await fillField(page, t('auth.code.label'), wrongCode);
-    await expectVisibleText(page, t('errors.code_incorrect', { count }));
+    await expect(getVisibleText(page, t('errors.code_incorrect', { count }))).toBeVisible();
   }
   await capture(page, 'code-error');
   await fillField(page, t('auth.code.label'), wrongCode);
-  await expectVisibleText(page, t('errors.phone_locked', { minutes: 15 }));
+  await expect(getVisibleText(page, t('errors.phone_locked', { minutes: 15 }))).toBeVisible();
   await capture(page, 'code-locked');
 });
 
@@ -47,12 +47,12 @@ test('email sign-in', async ({ openDevice, t }) => {
   await fillField(page, t('auth.email.label'), 'nobody@lamplight.test');
   await fillField(page, t('auth.email.password'), 'incorrect');
   await pressButton(page, t('auth.signIn.action'));
-  await expectVisibleText(page, t('errors.credentials_invalid'));
+  await expect(getVisibleText(page, t('errors.credentials_invalid'))).toBeVisible();
   await capture(page, 'email-error');
   await pressButton(page, t('auth.signIn.forgotPassword'));
   await capture(page, 'reset-content');
   await pressButton(page, t('auth.reset.action'));
-  await expectVisibleText(page, t('auth.reset.sentTitle'));
+  await expect(getVisibleText(page, t('auth.reset.sentTitle'))).toBeVisible();
   await capture(page, 'reset-sent');
 });
 
@@ -66,7 +66,7 @@ test('sign-up', async ({ openDevice, t }) => {
   await fillField(page, t('auth.email.password'), TEST_PASSWORD);
   await capture(page, 'sign-up-content');
   await pressButton(page, t('auth.signUp.action'));
-  await expectVisibleText(page, t('auth.verifyEmail.sentTitle'));
+  await expect(getVisibleText(page, t('auth.verifyEmail.sentTitle'))).toBeVisible();
   await capture(page, 'verify-email-content');
   await openEmailLink(email);
   await pressButton(page, t('auth.verifyEmail.action'));
@@ -77,7 +77,7 @@ test('sign-up', async ({ openDevice, t }) => {
   await capture(page, 'profile-parent');
   await device.goOffline();
   await pressButton(page, t('common.continue'));
-  await expectVisibleText(page, t('errors.offline'));
+  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'profile-offline');
 });
 
@@ -93,7 +93,7 @@ test('first profile load', async ({ backend, openDevice, t }) => {
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await capture(page, 'first-load-loading');
   await device.goOffline();
-  await expectVisibleText(page, t('common.offline.title'));
+  await expect(getVisibleText(page, t('common.offline.title'))).toBeVisible();
   await capture(page, 'first-load-offline');
 
   await device.closeApp();
@@ -101,7 +101,7 @@ test('first profile load', async ({ backend, openDevice, t }) => {
   await device.goOnline();
   await failReads(page, /users/);
   await device.restartApp();
-  await expectVisibleText(page, t('common.loadFailed'));
+  await expect(getVisibleText(page, t('common.loadFailed'))).toBeVisible();
   await capture(page, 'first-load-error');
 });
 
@@ -126,6 +126,6 @@ test('edit profile', async ({ openDevice, t }) => {
   await fillField(page, t('auth.profile.name'), '');
   await device.goOffline();
   await pressButton(page, t('common.save'));
-  await expectVisibleText(page, t('errors.required'));
+  await expect(getVisibleText(page, t('errors.required'))).toBeVisible();
   await capture(page, 'edit-profile-invalid');
 });

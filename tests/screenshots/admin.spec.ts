@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { expectVisibleText } from '../e2e/pages/fees';
+import { fillField, getVisibleText, openTab, pressButton } from '../e2e/pages/common';
 import { BACKEND_URL_PATTERN } from '../support/browser/device';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
@@ -51,25 +50,25 @@ test('new institute', async ({ openDevice, t }) => {
   await device.restartApp();
 
   await openTab(page, t('common.tabs.Batches'));
-  await expectVisibleText(page, t('admin.batches.empty.title'));
+  await expect(getVisibleText(page, t('admin.batches.empty.title'))).toBeVisible();
   await capture(page, 'batches-empty');
   await page
     .getByRole('button', { name: t('admin.batches.new') })
     .last()
     .click();
-  await expectVisibleText(page, t('admin.batches.needsCourse'));
+  await expect(getVisibleText(page, t('admin.batches.needsCourse'))).toBeVisible();
   await capture(page, 'batch-editor-empty');
   await pressButton(page, t('common.back'));
   await selectCourses(page, t);
-  await expectVisibleText(page, t('admin.courses.empty.title'));
+  await expect(getVisibleText(page, t('admin.courses.empty.title'))).toBeVisible();
   await capture(page, 'courses-empty');
   await openTab(page, t('common.tabs.Fees'));
-  await expectVisibleText(page, t('fees.admin.emptyDue'));
+  await expect(getVisibleText(page, t('fees.admin.emptyDue'))).toBeVisible();
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
   await capture(page, 'admin-fees-empty');
   await openTab(page, t('common.tabs.More'));
   await pressButton(page, t('settings.links.DeletionRequests'));
-  await expectVisibleText(page, t('deletion.admin.hint'));
+  await expect(getVisibleText(page, t('deletion.admin.hint'))).toBeVisible();
   await expect(page.getByText(t('deletion.admin.empty.title')).last()).toBeVisible();
   await capture(page, 'deletion-requests-empty');
 });
@@ -80,7 +79,7 @@ test('batches', async ({ openDevice, t }) => {
   await capture(page, 'batches-content');
   await pressButton(page, t('admin.batches.new'));
   await pressButton(page, t('admin.batches.save'));
-  await expectVisibleText(page, t('errors.required'));
+  await expect(getVisibleText(page, t('errors.required'))).toBeVisible();
   await capture(page, 'batch-editor-invalid');
   await pressButton(page, t('common.back'));
 
@@ -98,7 +97,7 @@ test('batches', async ({ openDevice, t }) => {
   );
   await capture(page, 'add-students-content');
   await fillField(page, t('admin.people.search'), 'qq');
-  await expectVisibleText(page, t('admin.people.noMatch.title'));
+  await expect(getVisibleText(page, t('admin.people.noMatch.title'))).toBeVisible();
   await capture(page, 'add-students-empty');
 
   await pressButton(page, t('admin.bulk.title'));
@@ -121,7 +120,7 @@ test('empty batch', async ({ backend, openDevice, t }) => {
   await expect(batchRow).toBeVisible();
   await capture(page, 'person-teacher');
   await batchRow.click();
-  await expectVisibleText(page, t('admin.batches.noStudents.title'));
+  await expect(getVisibleText(page, t('admin.batches.noStudents.title'))).toBeVisible();
   await capture(page, 'batch-empty');
 });
 
@@ -138,7 +137,7 @@ test('courses', async ({ openDevice, t }) => {
   await capture(page, 'course-editor-content');
   await device.goOffline();
   await pressButton(page, t('admin.courses.save'));
-  await expectVisibleText(page, t('errors.offline'));
+  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'course-editor-offline');
 });
 
@@ -148,7 +147,7 @@ test('people', async ({ openDevice, t }) => {
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
   await capture(page, 'people-content');
   await fillField(page, t('admin.people.search'), 'qq');
-  await expectVisibleText(page, t('admin.people.noMatch.title'));
+  await expect(getVisibleText(page, t('admin.people.noMatch.title'))).toBeVisible();
   await capture(page, 'people-empty');
   await searchPeople(page, t);
   await pressButton(page, /^Sunita Verma/);

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { expectText } from '../e2e/pages/study';
+import { expectText, fillField, openTab, pressButton } from '../e2e/pages/common';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { captureLoaded, captureTargetStates } from '../support/studyScreenshots';

@@ -1,7 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, pressButton } from '../e2e/pages/account';
-import { chooseRadio } from '../e2e/pages/authoring';
-import { expectText, getMediaControls, pickPhotos } from '../e2e/pages/study';
+import { chooseRadio, expectText, fillField, pressButton } from '../e2e/pages/common';
+import { getMediaControls, pickPhotos } from '../e2e/pages/study';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { storeAssignment } from '../support/study';

@@ -1,8 +1,7 @@
 import { applyPreset, EXAM_PRESETS, toDraftQuestion } from '@lamplight/domain';
 import { questionBank } from '../../dev/seed/questionBank';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { chooseFile, chooseRadio } from '../e2e/pages/authoring';
+import { chooseFile, chooseRadio, fillField, openTab, pressButton } from '../e2e/pages/common';
 import { buildDraft, formatPaper } from '../support/draftFactory';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';

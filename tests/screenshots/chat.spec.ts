@@ -1,8 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@lamplight/domain';
 import type { Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openTab, pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText } from '../e2e/pages/classes';
+import { choosePill, getLastVisibleText, openTab, pressButton } from '../e2e/pages/common';
 import { captureLoadStates } from '../support/loadStates';
 import { createChatScenario, storeMessage } from '../support/messaging';
 import { capture, expect, test } from '../support/screenshots';
@@ -14,7 +13,7 @@ function openThread(page: Page, partnerName: string): Promise<void> {
 test('parent list', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.sunita);
   await openTab(page, t('common.tabs.Chat'));
-  await expect(getVisibleText(page, /^She did well/)).toBeVisible();
+  await expect(getLastVisibleText(page, /^She did well/)).toBeVisible();
   await capture(page, 'list-content');
 });
 
@@ -22,7 +21,7 @@ test('teacher', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.meera);
   await openTab(page, t('common.tabs.Inbox'));
   await choosePill(page, t('home.inbox.chat'));
-  await expect(getVisibleText(page, TEST_LOGINS.sunita.name)).toBeVisible();
+  await expect(getLastVisibleText(page, TEST_LOGINS.sunita.name)).toBeVisible();
   await capture(page, 'inbox-content');
   await openThread(page, TEST_LOGINS.sunita.name);
   await expect(page.getByText('She has practised')).toBeVisible();
@@ -36,7 +35,7 @@ test('list states', async ({ backend, openDevice, t }) => {
   await captureLoadStates(device, t, 'list', { openScreen, reads: /chatThreads/ });
   await device.page.unrouteAll();
   await pressButton(device.page, t('common.retry'));
-  await expect(getVisibleText(device.page, t('chat.empty.noWards.title'))).toBeVisible();
+  await expect(getLastVisibleText(device.page, t('chat.empty.noWards.title'))).toBeVisible();
   await capture(device.page, 'list-empty');
 });
 
@@ -45,17 +44,17 @@ test('thread states', async ({ backend, openDevice, t }) => {
   const device = await openDevice(parent);
   const { page } = device;
   await captureLoadStates(device, t, 'thread', {
-    openParent: () => expect(getVisibleText(page, t('chat.startChat'))).toBeVisible(),
+    openParent: () => expect(getLastVisibleText(page, t('chat.startChat'))).toBeVisible(),
     openScreen: () => openThread(page, teacher.name),
     reads: /messages/,
   });
   await page.unrouteAll();
   await pressButton(page, t('common.retry'));
-  await expect(getVisibleText(page, t('chat.empty.thread.title'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('chat.empty.thread.title'))).toBeVisible();
   await capture(page, 'thread-empty');
 
   await storeMessage(backend, participants, { senderId: teacher.id, text: 'Asha did well.' });
-  await expect(getVisibleText(page, t('chat.teacherOf', { names: 'Asha' }))).toBeVisible();
+  await expect(getLastVisibleText(page, t('chat.teacherOf', { names: 'Asha' }))).toBeVisible();
   await page.getByRole('textbox').fill('Long text. '.repeat(MAX_MESSAGE_LENGTH / 10));
   await capture(page, 'thread-too-long');
 
@@ -66,7 +65,7 @@ test('thread states', async ({ backend, openDevice, t }) => {
 
   await unlinkWard(student);
   await device.goOnline();
-  await expect(getVisibleText(page, t('chat.statuses.failed'))).toBeVisible();
-  await expect(getVisibleText(page, t('chat.readOnly.parent'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('chat.statuses.failed'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('chat.readOnly.parent'))).toBeVisible();
   await capture(page, 'thread-read-only');
 });

@@ -2,8 +2,15 @@ import { DAY_MS, getIndiaDayStart, getIndiaIsoWeekday, HOUR_MS } from '@lampligh
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText, pickValue, pressDialogButton } from '../e2e/pages/classes';
+import {
+  choosePill,
+  fillField,
+  getLastVisibleText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from '../e2e/pages/common';
+import { pickValue } from '../e2e/pages/classes';
 import { scheduleClass } from '../support/classFactory';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
@@ -18,20 +25,20 @@ async function openSection(page: Page, t: TFunction, section: 'upcoming' | 'live
 test('student lists', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.asha);
   await openSection(page, t, 'upcoming');
-  await expect(getVisibleText(page, 'Stages of labour')).toBeVisible();
+  await expect(getLastVisibleText(page, 'Stages of labour')).toBeVisible();
   await capture(page, 'upcoming-content');
   await pressButton(page, /^Mock test discussion/);
-  await expect(getVisibleText(page, 'Meera Nair')).toBeVisible();
+  await expect(getLastVisibleText(page, 'Meera Nair')).toBeVisible();
   await capture(page, 'detail-scheduled');
   await pressButton(page, t('common.back'));
   await choosePill(page, t('classes.sections.live'));
   await capture(page, 'live-now-content');
   await pressButton(page, /^Shock/);
-  await expect(getVisibleText(page, 'Meera Nair')).toBeVisible();
+  await expect(getLastVisibleText(page, 'Meera Nair')).toBeVisible();
   await capture(page, 'detail-live');
   await pressButton(page, t('common.back'));
   await choosePill(page, t('classes.sections.recorded'));
-  await expect(getVisibleText(page, t('classes.recording.watched'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.recording.watched'))).toBeVisible();
   await capture(page, 'recorded-content');
 });
 
@@ -68,7 +75,7 @@ test('detail load states', async ({ openDevice, t }) => {
     async openParent(page) {
       await openTab(page, t('common.tabs.Classes'));
       await pressButton(page, t('classes.attendance.title'));
-      await expect(getVisibleText(page, 'Asthma and COPD')).toBeVisible();
+      await expect(getLastVisibleText(page, 'Asthma and COPD')).toBeVisible();
     },
     openScreen: page => pressButton(page, /^Asthma and COPD/),
     reads: /sessions/,
@@ -93,7 +100,7 @@ test('scheduling, editing and cancelling', async ({ backend, openDevice, t }) =>
   );
   const { page, goOffline, goOnline } = await openDevice(teacher);
   await openSection(page, t, 'upcoming');
-  await expect(getVisibleText(page, 'Burns')).toBeVisible();
+  await expect(getLastVisibleText(page, 'Burns')).toBeVisible();
   await capture(page, 'upcoming-teacher');
 
   await pressButton(page, t('classes.schedule.title'));
@@ -109,23 +116,23 @@ test('scheduling, editing and cancelling', async ({ backend, openDevice, t }) =>
     await page.getByRole('checkbox', { checked: false }).nth(index).click();
   }
   const submitSeries = () => pressButton(page, /^(Schedule \d+|\d+ क्लास)/);
-  await getVisibleText(page, t('classes.schedule.showAllDates')).scrollIntoViewIfNeeded();
+  await getLastVisibleText(page, t('classes.schedule.showAllDates')).scrollIntoViewIfNeeded();
   await submitSeries();
-  await expect(getVisibleText(page, t('errors.required'))).toBeInViewport();
+  await expect(getLastVisibleText(page, t('errors.required'))).toBeInViewport();
   await capture(page, 'schedule-invalid');
   await batchField.click();
   await choosePill(page, batch.name);
-  await expect(getVisibleText(page, t('classes.schedule.clash', { count: 1 }))).toBeVisible();
-  await getVisibleText(page, t('classes.schedule.showAllDates')).scrollIntoViewIfNeeded();
+  await expect(getLastVisibleText(page, t('classes.schedule.clash', { count: 1 }))).toBeVisible();
+  await getLastVisibleText(page, t('classes.schedule.showAllDates')).scrollIntoViewIfNeeded();
   await capture(page, 'schedule-series');
   await goOffline();
   await submitSeries();
-  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'schedule-offline');
   await goOnline();
   await submitSeries();
   await expect(page.getByRole('dialog')).toBeVisible();
-  await expect(getVisibleText(page, t('errors.offline'))).toBeHidden();
+  await expect(getLastVisibleText(page, t('errors.offline'))).toBeHidden();
   await capture(page, 'schedule-clash');
   await pressDialogButton(page, t('classes.schedule.saveAnyway'));
 
@@ -133,31 +140,31 @@ test('scheduling, editing and cancelling', async ({ backend, openDevice, t }) =>
     .getByRole('button', { name: /^Community health/ })
     .first()
     .click();
-  await expect(getVisibleText(page, t('classes.detail.weekly'))).toBeVisible();
-  await expect(getVisibleText(page, /classes scheduled|तय हो गईं/)).toBeHidden();
+  await expect(getLastVisibleText(page, t('classes.detail.weekly'))).toBeVisible();
+  await expect(getLastVisibleText(page, /classes scheduled|तय हो गईं/)).toBeHidden();
   await capture(page, 'detail-teacher');
   await pressButton(page, t('classes.edit.title'));
   await capture(page, 'edit-scope');
   await pressDialogButton(page, t('classes.scopes.following'));
-  await expect(getVisibleText(page, t('classes.edit.seriesHint'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.edit.seriesHint'))).toBeVisible();
   await capture(page, 'edit-content');
   await fillField(page, t('classes.schedule.topic'), '');
   await pressButton(page, t('classes.edit.submit'));
-  await expect(getVisibleText(page, t('errors.required'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.required'))).toBeVisible();
   await capture(page, 'edit-invalid');
   await fillField(page, t('classes.schedule.topic'), 'National health programmes');
   await goOffline();
   await pressButton(page, t('classes.edit.submit'));
-  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'edit-offline');
   await goOnline();
   await pressButton(page, t('classes.edit.submit'));
 
   await pressButton(page, t('classes.cancel.title'));
   await pressDialogButton(page, t('classes.scopes.single'));
-  await expect(getVisibleText(page, t('classes.cancel.single.title'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.cancel.single.title'))).toBeVisible();
   await capture(page, 'cancel-confirmation');
   await pressDialogButton(page, t('classes.cancel.single.confirm'));
-  await expect(getVisibleText(page, t('classes.detail.cancelled.teacher'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.detail.cancelled.teacher'))).toBeVisible();
   await capture(page, 'detail-cancelled');
 });

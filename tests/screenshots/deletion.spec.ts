@@ -1,6 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openTab, pressButton } from '../e2e/pages/account';
-import { confirmDialog, expectVisibleText } from '../e2e/pages/fees';
+import { getVisibleText, openTab, pressButton, pressDialogButton } from '../e2e/pages/common';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
 
@@ -10,11 +9,11 @@ test('request', async ({ backend, openDevice, t }) => {
   await openTab(page, t('common.tabs.More'));
   await pressButton(page, t('settings.links.Settings'));
   await pressButton(page, t('settings.requestDeletion'));
-  await expectVisibleText(page, t('deletion.intro.title'));
+  await expect(getVisibleText(page, t('deletion.intro.title'))).toBeVisible();
   await capture(page, 'request-content');
   await pressButton(page, t('deletion.request.action'));
-  await confirmDialog(page, t('deletion.request.confirm'));
-  await expectVisibleText(page, t('deletion.requested.message'));
+  await pressDialogButton(page, t('deletion.request.confirm'));
+  await expect(getVisibleText(page, t('deletion.requested.message'))).toBeVisible();
   await capture(page, 'request-sent');
   await backend.invokeAs(student, 'withdrawDeletionRequest', {});
 });

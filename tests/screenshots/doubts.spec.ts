@@ -1,7 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { chooseRadio } from '../e2e/pages/authoring';
-import { denyCamera, expectText, pickPhotos } from '../e2e/pages/study';
+import { chooseRadio, expectText, fillField, openTab, pressButton } from '../e2e/pages/common';
+import { denyCamera, pickPhotos } from '../e2e/pages/study';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { captureLoaded, captureTargetStates } from '../support/studyScreenshots';

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
 import {
-  confirmDialog,
-  expectVisibleText,
-  getPaymentSheet,
-  submitPayment,
-} from '../e2e/pages/fees';
+  fillField,
+  getVisibleText,
+  openTab,
+  pressButton,
+  pressDialogButton,
+} from '../e2e/pages/common';
+import { getPaymentSheet, submitPayment } from '../e2e/pages/fees';
 import { createInvoiceScenario, reportPayment } from '../support/fees';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
@@ -18,7 +19,7 @@ function selectOption(page: Page, name: string) {
 test('parent', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.sunita);
   await openTab(page, t('common.tabs.Fees'));
-  await expectVisibleText(page, t('fees.totalDue'));
+  await expect(getVisibleText(page, t('fees.totalDue'))).toBeVisible();
   await capture(page, 'parent-fees-content');
   await selectOption(page, t('fees.filters.paid'));
   await expect(page.getByText(t('fees.statuses.paid'), { exact: true })).toHaveCount(3);
@@ -28,7 +29,7 @@ test('parent', async ({ openDevice, t }) => {
 test('parent without a child', async ({ backend, openDevice, t }) => {
   const { page } = await openDevice(await backend.createUser('parent'));
   await openTab(page, t('common.tabs.Fees'));
-  await expectVisibleText(page, t('fees.empty.noWards.message'));
+  await expect(getVisibleText(page, t('fees.empty.noWards.message'))).toBeVisible();
   await capture(page, 'parent-fees-empty');
 });
 
@@ -36,7 +37,7 @@ test('invoices states', async ({ backend, openDevice, t }) => {
   const device = await openDevice(await backend.createUser('student'));
   async function openInvoices(page: Page) {
     await pressButton(page, new RegExp(`^${t('fees.noneDue')}`));
-    await expectVisibleText(page, t('fees.empty.due.message'));
+    await expect(getVisibleText(page, t('fees.empty.due.message'))).toBeVisible();
   }
   await openInvoices(device.page);
   await capture(device.page, 'invoices-empty');
@@ -90,8 +91,8 @@ test('payment at the office', async ({ backend, openDevice, t }) => {
   await selectOption(page, t('fees.settle.methods.upi'));
   await fillField(page, t('fees.settle.reference'), '401122873645');
   await capture(page, 'record-payment-content');
-  await confirmDialog(page, t('fees.settle.confirm', { amount: '₹4,500' }));
-  await expectVisibleText(page, t('fees.settle.undo'));
+  await pressDialogButton(page, t('fees.settle.confirm', { amount: '₹4,500' }));
+  await expect(getVisibleText(page, t('fees.settle.undo'))).toBeVisible();
   await capture(page, 'invoice-settled');
 });
 
@@ -99,20 +100,20 @@ test('payment', async ({ backend, openDevice, t }) => {
   const { student, createOrder } = await createInvoiceScenario(backend);
   const { page } = await openDevice(student);
   await pressButton(page, /^January tuition/);
-  await expectVisibleText(page, t('fees.statuses.unpaid'));
+  await expect(getVisibleText(page, t('fees.statuses.unpaid'))).toBeVisible();
   await capture(page, 'invoice-unpaid');
   await pressButton(page, t('fees.payAmount', { amount: '₹4,500' }));
   await expect(getPaymentSheet(page)).toBeVisible();
   await capture(page, 'payment-sheet');
   await submitPayment(page, 'decline');
-  await expectVisibleText(page, t('fees.notices.failed.title'));
+  await expect(getVisibleText(page, t('fees.notices.failed.title'))).toBeVisible();
   await capture(page, 'invoice-failed');
   await pressButton(page, t('fees.retryPayment'));
   await submitPayment(page, 'delay');
-  await expectVisibleText(page, t('fees.notices.confirming.title'));
+  await expect(getVisibleText(page, t('fees.notices.confirming.title'))).toBeVisible();
   await capture(page, 'invoice-pending');
   await reportPayment(backend, 'succeeded', await createOrder());
-  await expectVisibleText(page, t('fees.invoice.shareReceipt'));
+  await expect(getVisibleText(page, t('fees.invoice.shareReceipt'))).toBeVisible();
   await capture(page, 'invoice-paid');
 });
 
@@ -125,14 +126,14 @@ test('admin', async ({ openDevice, t }) => {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture(page, 'admin-fees-content');
   await invoiceRow.click();
-  await expectVisibleText(page, t('fees.cancel.issueAction'));
+  await expect(getVisibleText(page, t('fees.cancel.issueAction'))).toBeVisible();
   await capture(page, 'invoice-admin');
   await pressButton(page, t('common.back'));
   await pressButton(page, t('fees.refunds.title'));
-  await expectVisibleText(page, t('fees.refunds.hint'));
+  await expect(getVisibleText(page, t('fees.refunds.hint'))).toBeVisible();
   await capture(page, 'refunds-content');
   await selectOption(page, t('fees.refunds.filters.done'));
-  await expectVisibleText(page, t('fees.refunds.empty.title'));
+  await expect(getVisibleText(page, t('fees.refunds.empty.title'))).toBeVisible();
   await capture(page, 'refunds-empty');
 });
 
@@ -141,7 +142,7 @@ test('new invoice', async ({ openDevice, t }) => {
   await pressButton(page, t('admin.person.newInvoice'));
   await fillField(page, t('fees.form.amountEach'), '45,50');
   await pressButton(page, t('fees.form.submit'));
-  await expectVisibleText(page, t('errors.amount_invalid'));
+  await expect(getVisibleText(page, t('errors.amount_invalid'))).toBeVisible();
   await capture(page, 'new-invoice-invalid');
 
   await pressButton(page, new RegExp(t('common.select')));
@@ -152,7 +153,7 @@ test('new invoice', async ({ openDevice, t }) => {
   await pressButton(page, t('fees.form.submit'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'new-invoice-confirm');
-  await confirmDialog(page, t('common.cancel'));
+  await pressDialogButton(page, t('common.cancel'));
 
   await page.getByRole('radio', { name: t('fees.form.recipientTypes.student') }).click();
   await pressButton(page, new RegExp(t('fees.form.chooseStudent')));

@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openTab } from '../e2e/pages/account';
+import { openTab } from '../e2e/pages/common';
 import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 
 // A parent's Home is in parents.spec.ts.

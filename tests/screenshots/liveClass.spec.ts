@@ -1,7 +1,11 @@
 import { MINUTE_MS } from '@lamplight/domain';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText, pressDialogButton } from '../e2e/pages/classes';
+import {
+  choosePill,
+  getLastVisibleText,
+  pressButton,
+  pressDialogButton,
+} from '../e2e/pages/common';
 import { fillRoom, scheduleClass, startClass } from '../support/classFactory';
 import { capture, expect, failReads, holdReads, test } from '../support/screenshots';
 
@@ -9,13 +13,13 @@ test('student', async ({ openDevice, t }) => {
   const { page, goOffline, goOnline } = await openDevice(TEST_LOGINS.asha);
   const release = await holdReads(page, /joinSession/);
   await pressButton(page, t('classes.actions.join'));
-  await expect(getVisibleText(page, t('classes.live.connecting'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.connecting'))).toBeVisible();
   await capture(page, 'room-loading');
   await release();
-  await expect(getVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
   await capture(page, 'room-content');
   await pressButton(page, t('classes.hand.raise'));
-  await expect(getVisibleText(page, t('classes.hand.raised.title'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.hand.raised.title'))).toBeVisible();
   await capture(page, 'room-hand-raised');
   await pressButton(page, t('classes.player.fullScreen'));
   const portrait = page.viewportSize()!;
@@ -25,7 +29,7 @@ test('student', async ({ openDevice, t }) => {
   await page.setViewportSize(portrait);
   await pressButton(page, t('classes.hand.lower'));
   await goOffline();
-  await expect(getVisibleText(page, t('classes.live.reconnecting'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.reconnecting'))).toBeVisible();
   await capture(page, 'room-reconnecting');
   await goOnline();
   await pressButton(page, t('classes.live.leave'));
@@ -42,7 +46,7 @@ test('host', async ({ openDevice, t }) => {
   await capture(page, 'host-students');
   await pressButton(page, t('classes.tracks.screen.start'));
   await choosePill(page, t('classes.host.hands.title'));
-  await expect(getVisibleText(page, t('classes.host.next'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.host.next'))).toBeVisible();
   await capture(page, 'host-hands');
   await pressButton(page, t('classes.host.end'));
   await capture(page, 'host-end');
@@ -58,29 +62,29 @@ test('from the waiting room to the recording', async ({ backend, openDevice, t }
   await scheduleClass(backend, { batch, teacher }, { startAt: Date.now() + 10 * MINUTE_MS });
   const { page } = await openDevice(student);
   await pressButton(page, t('classes.actions.wait'));
-  await expect(getVisibleText(page, t('classes.live.notStartedHint'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.notStartedHint'))).toBeVisible();
   await capture(page, 'room-waiting');
 
   const { page: hostPage } = await openDevice(teacher);
   await expect(hostPage.getByRole('button', { name: t('classes.actions.start') })).toBeVisible();
   await pressButton(hostPage, t('classes.actions.start'));
-  await expect(getVisibleText(hostPage, t('classes.host.hands.emptyTitle'))).toBeVisible();
+  await expect(getLastVisibleText(hostPage, t('classes.host.hands.emptyTitle'))).toBeVisible();
   await capture(hostPage, 'host-empty');
-  await expect(getVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.attendance.yours'))).toBeVisible();
   await pressButton(page, t('classes.hand.raise'));
   await pressButton(hostPage, `${t('classes.host.unmute')}: ${student.name}`);
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'room-invitation');
   await pressDialogButton(page, t('classes.invitation.accept'));
-  await expect(getVisibleText(hostPage, t('classes.host.speaking'))).toBeVisible();
+  await expect(getLastVisibleText(hostPage, t('classes.host.speaking'))).toBeVisible();
   await capture(page, 'room-speaking');
   await capture(hostPage, 'host-speaking');
 
   await pressButton(hostPage, t('classes.host.end'));
   await pressButton(hostPage, t('classes.host.endConfirm'));
-  await expect(getVisibleText(page, t('classes.live.ended'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.ended'))).toBeVisible();
   await capture(page, 'room-ended');
-  await expect(getVisibleText(hostPage, t('classes.actions.watch'))).toBeVisible();
+  await expect(getLastVisibleText(hostPage, t('classes.actions.watch'))).toBeVisible();
   await capture(hostPage, 'host-ended');
 });
 
@@ -89,14 +93,14 @@ test('joining fails', async ({ backend, openDevice, t }) => {
   await fillRoom(backend, classroom.batch, await startClass(backend, classroom));
   const { page, goOffline } = await openDevice(classroom.student);
   await pressButton(page, t('classes.actions.join'));
-  await expect(getVisibleText(page, t('classes.live.full'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.full'))).toBeVisible();
   await capture(page, 'room-full');
   await failReads(page, /joinSession/);
   await pressButton(page, t('common.retry'));
-  await expect(getVisibleText(page, t('classes.live.joinFailed'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.live.joinFailed'))).toBeVisible();
   await capture(page, 'room-error');
   await goOffline();
   await pressButton(page, t('common.retry'));
-  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'room-offline');
 });

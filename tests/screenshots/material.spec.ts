@@ -1,7 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, pressButton } from '../e2e/pages/account';
-import { chooseFile, chooseRadio } from '../e2e/pages/authoring';
-import { buildPdf, expectText, getMediaControls } from '../e2e/pages/study';
+import { chooseFile, chooseRadio, expectText, fillField, pressButton } from '../e2e/pages/common';
+import { buildPdf, getMediaControls } from '../e2e/pages/study';
 import { BACKEND_URL_PATTERN } from '../support/browser/device';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';

@@ -1,6 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { pressButton } from '../e2e/pages/account';
-import { expectText } from '../e2e/pages/study';
+import { expectText, pressButton } from '../e2e/pages/common';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
 import { captureLoaded, openFeed } from '../support/studyScreenshots';

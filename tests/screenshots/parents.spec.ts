@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
+import { fillField, openTab, pressButton } from '../e2e/pages/common';
 import { captureLoadStates } from '../support/loadStates';
 import { createLinkedParent } from '../support/parentFactory';
 import { capture, expect, test } from '../support/screenshots';

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { pressButton } from '../e2e/pages/account';
+import { pressButton } from '../e2e/pages/common';
 import { touchChartPoint } from '../e2e/pages/performance';
 import { captureLoadStates } from '../support/loadStates';
 import { storeScoreHistory } from '../support/scoreHistory';

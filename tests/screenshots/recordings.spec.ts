@@ -1,6 +1,11 @@
 import type { Route } from '@playwright/test';
-import { fillField, openTab, pressButton } from '../e2e/pages/account';
-import { choosePill, getVisibleText } from '../e2e/pages/classes';
+import {
+  choosePill,
+  fillField,
+  getLastVisibleText,
+  openTab,
+  pressButton,
+} from '../e2e/pages/common';
 import { recordClass } from '../support/classFactory';
 import { capture, expect, test } from '../support/screenshots';
 
@@ -14,10 +19,10 @@ test('player and renaming', async ({ backend, openDevice, t }) => {
   await choosePill(page, t('classes.sections.recorded'));
   const videoRoute = new Promise<Route>(resolve => page.route(/\.mp4/, resolve));
   await pressButton(page, new RegExp(`^${title}`));
-  await expect(getVisibleText(page, t('classes.player.loading'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.player.loading'))).toBeVisible();
   await capture(page, 'recording-loading');
   await (await videoRoute).abort();
-  await expect(getVisibleText(page, t('classes.player.failed'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.player.failed'))).toBeVisible();
   await capture(page, 'recording-error');
   await goOffline();
   await capture(page, 'recording-offline');
@@ -39,16 +44,16 @@ test('player and renaming', async ({ backend, openDevice, t }) => {
   await page.setViewportSize(portrait);
 
   await pressButton(page, t('classes.rename.title'));
-  await expect(getVisibleText(page, t('classes.rename.hint'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('classes.rename.hint'))).toBeVisible();
   await capture(page, 'rename-content');
   await fillField(page, t('classes.schedule.topic'), ' ');
   await pressButton(page, t('common.save'));
-  await expect(getVisibleText(page, t('errors.required'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.required'))).toBeVisible();
   await capture(page, 'rename-invalid');
   await fillField(page, t('classes.schedule.topic'), 'Potassium and sodium imbalance');
   await goOffline();
   await pressButton(page, t('common.save'));
-  await expect(getVisibleText(page, t('errors.offline'))).toBeVisible();
+  await expect(getLastVisibleText(page, t('errors.offline'))).toBeVisible();
   await capture(page, 'rename-offline');
   await goOnline();
   await pressButton(page, t('common.save'));

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openTab, pressButton } from '../e2e/pages/account';
-import { selectPill, toggleOptions } from '../e2e/pages/reports';
+import { chooseRadio, openTab, pressButton } from '../e2e/pages/common';
+import { toggleOptions } from '../e2e/pages/reports';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
 import { closeTest, createPublishedTest } from '../support/testFactory';
@@ -36,7 +36,7 @@ test('ranked report', async ({ openDevice, t }) => {
   await page.getByRole('button', { name: t('authoring.actions.copy') }).scrollIntoViewIfNeeded();
   await capture(page, 'report-end');
 
-  await selectPill(page, t('reports.tabs.students'));
+  await chooseRadio(page, t('reports.tabs.students'));
   await expect(
     page.getByRole('button', { name: t('reports.students.rank', { rank: '1,' }) }),
   ).toBeVisible();
@@ -44,9 +44,9 @@ test('ranked report', async ({ openDevice, t }) => {
   await page.getByRole('radio', { name: t('reports.students.ranked.absent.label') }).click();
   await capture(page, 'students-absent');
 
-  await selectPill(page, t('reports.tabs.questions'));
+  await chooseRadio(page, t('reports.tabs.questions'));
   await capture(page, 'questions-content');
-  await selectPill(page, t('reports.questions.views.doubtful'));
+  await chooseRadio(page, t('reports.questions.views.doubtful'));
   await page
     .getByRole('button', { name: t('reports.doubtful.badge') })
     .first()
@@ -72,7 +72,7 @@ test('ranked report', async ({ openDevice, t }) => {
 
 test("a student's paper", async ({ openDevice, t }) => {
   const page = await openSeededReport({ openDevice, t }, 'results', RANKED_TITLE);
-  await selectPill(page, t('reports.tabs.students'));
+  await chooseRadio(page, t('reports.tabs.students'));
   await page.getByRole('button', { name: t('reports.students.rank', { rank: '1,' }) }).click();
   const reviewButton = page.getByRole('button', { name: t('tests.result.review') });
   await expect(reviewButton).toBeVisible();
@@ -86,12 +86,12 @@ test('open test', async ({ openDevice, t }) => {
   const page = await openSeededReport({ openDevice, t }, 'open', 'NORCET Mock 9');
   await expect(page.getByText(t('reports.statuses.in_progress'))).toBeVisible();
   await capture(page, 'report-open');
-  await selectPill(page, t('reports.tabs.students'));
+  await chooseRadio(page, t('reports.tabs.students'));
   await expect(
     page.getByRole('button', { name: t('reports.students.score', { score: '' }) }).first(),
   ).toBeVisible();
   await capture(page, 'students-open');
-  await selectPill(page, t('reports.tabs.questions'));
+  await chooseRadio(page, t('reports.tabs.questions'));
   await capture(page, 'questions-open');
 });
 
@@ -109,7 +109,7 @@ test('test without attempts', async ({ backend, openDevice, t }) => {
   await page.getByRole('button', { name: 'Weekly test, ' }).click();
   await expect(page.getByText(t('reports.overview.noAttempts.title'))).toBeVisible();
   await capture(page, 'report-empty');
-  await selectPill(page, t('reports.tabs.students'));
+  await chooseRadio(page, t('reports.tabs.students'));
   await expect(page.getByText(t('reports.students.ranked.attempted.emptyMessage'))).toBeVisible();
   await capture(page, 'students-empty');
 });
@@ -129,7 +129,7 @@ test('student list load states', async ({ openDevice, t }) => {
       await getTestRow(page, RANKED_TITLE).click();
       await expect(page.getByText(t('reports.distribution.title'))).toBeVisible();
     },
-    openScreen: page => selectPill(page, t('reports.tabs.students')),
+    openScreen: page => chooseRadio(page, t('reports.tabs.students')),
     reads: /listTestResults/,
   });
 });
@@ -139,7 +139,7 @@ test('question list load states', async ({ openDevice, t }) => {
     openParent: page => openTestList(page, t, 'results', RANKED_TITLE),
     async openScreen(page) {
       await getTestRow(page, RANKED_TITLE).click();
-      await selectPill(page, t('reports.tabs.questions'));
+      await chooseRadio(page, t('reports.tabs.questions'));
     },
     reads: /testQuestions/,
   });

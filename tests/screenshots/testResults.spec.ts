@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { openTab, pressButton } from '../e2e/pages/account';
-import { getButton, getOption } from '../e2e/pages/takingTests';
+import { getButton, openTab, pressButton } from '../e2e/pages/common';
+import { getOption } from '../e2e/pages/takingTests';
 import { captureLoadStates } from '../support/loadStates';
 import { createRankedTest } from '../support/performanceFactory';
 import { capture, expect, test } from '../support/screenshots';

@@ -1,4 +1,4 @@
-import { pressButton } from '../e2e/pages/account';
+import { pressButton } from '../e2e/pages/common';
 import { openDraft } from '../e2e/pages/authoring';
 import { buildDraft } from './draftFactory';
 import { test as baseTest } from './e2e';

@@ -1,7 +1,7 @@
 import type { NotificationKind } from '@lamplight/domain';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { expectText } from '../e2e/pages/study';
+import { expectText } from '../e2e/pages/common';
 import type { Backend } from './backend';
 import type { OpenDevice } from './e2e';
 import { captureLoadStates } from './loadStates';

@@ -3,18 +3,7 @@ import { fetchEmailLinks } from '../../../dev/emailLinks';
 import { readStackAddress } from '../../../dev/stack/environment';
 import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { expect, waitUntil } from '../../support/e2e';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
+import { fillField, openTab, pressButton } from './common';
 
 /** Waits for the email to `email`, and opens its link. */
 export async function openEmailLink(email: string) {

@@ -1,19 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect } from '../../support/e2e';
-import { fillField, openTab, pressButton } from './account';
-
-export function chooseRadio(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-export async function chooseFile(
-  trigger: Locator,
-  file: { name: string; mimeType: string; buffer: Buffer },
-) {
-  const chooser = trigger.page().waitForEvent('filechooser');
-  await trigger.click();
-  await (await chooser).setFiles(file);
-}
+import { chooseRadio, fillField, openTab, pressButton } from './common';
 
 /** Ends on the editor's settings. A teacher with one batch needs to choose none. */
 export async function startNewTest(

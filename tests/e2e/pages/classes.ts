@@ -1,14 +1,5 @@
 import { formatIndiaIsoDate, formatIndiaIsoTime } from '@lamplight/domain';
-import type { Locator, Page } from '@playwright/test';
-
-/** Ignores the same text on a screen lower in the stack. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
-}
-
-export function choosePill(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('radio', { name }).click();
-}
+import type { Page } from '@playwright/test';
 
 /** Opens the picker of the field whose label starts with `fieldLabel`, and confirms `epochMs`. */
 export async function pickValue(
@@ -29,10 +20,6 @@ export function getVideoState(page: Page) {
   return page
     .locator('video')
     .evaluate(({ currentTime, playbackRate }: HTMLVideoElement) => ({ currentTime, playbackRate }));
-}
-
-export function pressDialogButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
 /** Enters the live class from Home, as a student, and waits for the room's listeners. */

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { pressButton } from './account';
+import { pressButton } from './common';
 
 const PLOT_LEFT = 42;
 const PLOT_RIGHT_INSET = 10;

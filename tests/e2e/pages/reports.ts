@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from '../../support/e2e';
-import { openTab, pressButton } from './account';
+import { openTab, pressButton } from './common';
 
 // A teacher's steps through a test's report, in English.
 
@@ -9,10 +9,6 @@ export async function openReport(page: Page, testTitle: string) {
   await openTab(page, 'Tests');
   await page.getByRole('button', { name: `${testTitle}, ` }).click();
   await expect(page.getByRole('radio', { name: 'Overview' })).toBeVisible();
-}
-
-export function selectPill(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
 }
 
 export function getStat(page: Page, label: string, value: string | number) {

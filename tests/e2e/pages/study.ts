@@ -4,8 +4,7 @@ import { createMediaControls } from '../../../dev/fakes/media/controls';
 import { drawHandout, drawNotebookPage } from '../../../dev/seed/studyContent/drawing';
 import handouts from '../../../dev/seed/studyContent/handouts.json';
 import { readStackAddress } from '../../../dev/stack/environment';
-import { expect } from '../../support/e2e';
-import { pressButton } from './account';
+import { pressButton } from './common';
 
 export const getMediaControls = () =>
   createMediaControls({ baseUrl: getFakeUrl(readStackAddress(), 'media') });
@@ -56,11 +55,4 @@ export async function openAssignment(page: Page, statusName?: string) {
 export async function openNotification(page: Page, name: RegExp) {
   await pressButton(page, /^Notifications, \d+ unread/);
   await pressButton(page, name);
-}
-
-/** Screens lower in the stack stay in the page, hidden. */
-export function expectText(page: Page, text: string | RegExp) {
-  return expect(
-    page.getByText(text, { exact: true }).filter({ visible: true }).first(),
-  ).toBeVisible();
 }

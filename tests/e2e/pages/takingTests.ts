@@ -1,18 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton } from './common';
 
 // A student's steps through the test screens, in English. The steps that benchmarks share use
 // `waitFor`, because `expect` has a 5-second timeout outside the test runner.
 
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export function getOption(page: Page, optionIndex: number): Locator {
   return page.getByRole('radiogroup').getByRole('radio').nth(optionIndex);
-}
-
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
 }
 
 export async function openTestsTab(page: Page): Promise<void> {
