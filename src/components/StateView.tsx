@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ListRow } from './ListRow';
+import { useSectionRegistration } from './sectionGroupContext';
 import { LoadingRegion, RowSkeleton } from './Skeleton';
 
 interface StateViewProps<Data> {
@@ -68,6 +69,7 @@ export function StateView<Data>({
   children,
 }: StateViewProps<Data>): ReactNode {
   const { t } = useTranslation();
+  useSectionRegistration(state);
 
   if (state.status === 'loading') {
     return wrapPlaceholder(

@@ -25,6 +25,7 @@ export * from './screen/ItemList';
 export * from './screen/Screen';
 export * from './screen/screenInsets';
 export * from './screen/ScrollContent';
+export * from './SectionGroup';
 export * from './SectionHeader';
 export * from './Skeleton';
 export * from './StateView';

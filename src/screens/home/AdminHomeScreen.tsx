@@ -9,6 +9,7 @@ import {
   RowGroup,
   Screen,
   ScrollContent,
+  SectionGroup,
   SectionHeader,
   Skeleton,
   StateView,
@@ -83,11 +84,13 @@ export function AdminHomeScreen(): ReactNode {
           ]}
         />
         <SectionHeader title={t('home.waiting')} />
-        <RowGroup>
-          <UnenrolledStudentsRow />
-          <AdminFeeRows />
-          <DeletionRequestsRow />
-        </RowGroup>
+        <SectionGroup>
+          <RowGroup>
+            <UnenrolledStudentsRow />
+            <AdminFeeRows />
+            <DeletionRequestsRow />
+          </RowGroup>
+        </SectionGroup>
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, RowGroup, Screen, ScrollContent, SectionHeader } from '../../components';
+import {
+  Notice,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionGroup,
+  SectionHeader,
+} from '../../components';
 import { useProfile } from '../../hooks/useUserScope';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
 import { DueAssignmentRows } from '../assignments/DueAssignmentRows';
@@ -24,22 +31,24 @@ export function StudentHomeScreen(): ReactNode {
         {profile.batchIds.length === 0 && (
           <Notice title={t('home.unenrolled.title')} message={t('home.unenrolled.message')} />
         )}
-        {hasBeenOnline ? <NextClassCard /> : <LocalAttemptRows />}
-        <LearningShortcuts />
-        {hasBeenOnline ? (
-          <>
-            <SectionHeader title={t('home.dueSoon')} />
-            <RowGroup>
-              <DueTestRows />
-              <DueAssignmentRows />
-              <DueInvoiceRows studentId={profile.id} />
-            </RowGroup>
-            <LatestAnnouncements />
-            <PerformanceSummary />
-          </>
-        ) : (
-          <OfflineState />
-        )}
+        <SectionGroup errorHeader={<LearningShortcuts />}>
+          {hasBeenOnline ? <NextClassCard /> : <LocalAttemptRows />}
+          <LearningShortcuts />
+          {hasBeenOnline ? (
+            <>
+              <SectionHeader title={t('home.dueSoon')} />
+              <RowGroup>
+                <DueTestRows />
+                <DueAssignmentRows />
+                <DueInvoiceRows studentId={profile.id} />
+              </RowGroup>
+              <LatestAnnouncements />
+              <PerformanceSummary />
+            </>
+          ) : (
+            <OfflineState />
+          )}
+        </SectionGroup>
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, RowGroup, Screen, ScrollContent, SectionHeader } from '../../components';
+import {
+  Notice,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionGroup,
+  SectionHeader,
+} from '../../components';
 import { useProfile } from '../../hooks/useUserScope';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
 import { UngradedSubmissionsRow } from '../assignments/UngradedSubmissionsRow';
@@ -24,22 +31,24 @@ export function TeacherHomeScreen(): ReactNode {
         {batchIds.length === 0 && (
           <Notice title={t('home.unassigned.title')} message={t('home.unassigned.message')} />
         )}
-        {hasBeenOnline && <TodayClasses />}
-        <LearningShortcuts />
-        {hasBeenOnline ? (
-          <>
-            <SectionHeader title={t('home.waiting')} />
-            <RowGroup>
-              <OpenDoubtsRow />
-              <UngradedSubmissionsRow />
-              <UnreadChatRow />
-              <TeacherTestRows />
-            </RowGroup>
-            <LatestAnnouncements />
-          </>
-        ) : (
-          <OfflineState />
-        )}
+        <SectionGroup errorHeader={<LearningShortcuts />}>
+          {hasBeenOnline && <TodayClasses />}
+          <LearningShortcuts />
+          {hasBeenOnline ? (
+            <>
+              <SectionHeader title={t('home.waiting')} />
+              <RowGroup>
+                <OpenDoubtsRow />
+                <UngradedSubmissionsRow />
+                <UnreadChatRow />
+                <TeacherTestRows />
+              </RowGroup>
+              <LatestAnnouncements />
+            </>
+          ) : (
+            <OfflineState />
+          )}
+        </SectionGroup>
       </ScrollContent>
     </Screen>
   );

@@ -2,7 +2,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill, PillGroup, Screen, ScrollContent, StateView } from '../../components';
+import { Pill, PillGroup, Screen, ScrollContent, SectionGroup, StateView } from '../../components';
 import { PerformanceSkeleton } from '../../components/performance/skeletons';
 import { getLoadedData } from '../../hooks/loadState';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -61,7 +61,9 @@ export function ParentHomeScreen(): ReactNode {
           }}
         >
           {({ studentId, studentName }) => (
-            <WardOverview key={studentId} studentId={studentId} name={getWardName(studentName)} />
+            <SectionGroup key={studentId}>
+              <WardOverview studentId={studentId} name={getWardName(studentName)} />
+            </SectionGroup>
           )}
         </StateView>
       </ScrollContent>
