@@ -9,7 +9,7 @@ interface StatRowProps {
 
 export function StatRow({ stats, isOnFeature = false }: StatRowProps): ReactNode {
   return (
-    <Row align="flex-start">
+    <Row gap="xs" align="flex-start">
       {stats.map(({ value, label }) => (
         <Column
           key={label}

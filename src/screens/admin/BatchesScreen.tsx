@@ -123,6 +123,7 @@ export function BatchesScreen(): ReactNode {
             actions={
               <IconButton
                 icon={Plus}
+                tone="primary"
                 accessibilityLabel={t(`admin.${section}.new`)}
                 onPress={() =>
                   section === 'batches' ? navigate('BatchEditor') : navigate('CourseEditor')

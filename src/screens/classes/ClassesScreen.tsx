@@ -53,6 +53,7 @@ export function ClassesScreen(): ReactNode {
       {openSchedule && (
         <IconButton
           icon={Plus}
+          tone="primary"
           accessibilityLabel={t('classes.schedule.title')}
           onPress={openSchedule}
         />

@@ -56,6 +56,7 @@ export function AdminFeesScreen(): ReactNode {
                 />
                 <IconButton
                   icon={Plus}
+                  tone="primary"
                   accessibilityLabel={newInvoiceAction.label}
                   onPress={newInvoiceAction.onPress}
                 />

@@ -12,16 +12,17 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  Skeleton,
   Text,
 } from '../../../components';
 import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { combineLoadStates, mapLoadState } from '../../../hooks/loadState';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ScreenProps } from '../../../navigation/types';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { Instructions } from '../Instructions';
 import { useAssignment, useSubmission } from '../useAssignment';
-import { PageViewer } from './PageViewer';
+import { PageSkeleton, PageViewer } from './PageViewer';
 import { useGradeForm } from './useGradeForm';
 
 interface GradingViewProps {
@@ -109,6 +110,17 @@ function GradingView({ assignment, submission }: GradingViewProps): ReactNode {
   );
 }
 
+function GradingSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton width="50%" />
+      <PageSkeleton />
+      <Skeleton width="25%" />
+      <Skeleton height={sizes.touchTarget} />
+    </>
+  );
+}
+
 export function GradingScreen({ route }: ScreenProps<'Grading'>): ReactNode {
   const { assignmentId, studentId } = route.params;
   const { t } = useTranslation();
@@ -121,7 +133,11 @@ export function GradingScreen({ route }: ScreenProps<'Grading'>): ReactNode {
   );
 
   return (
-    <LoadedScreen title={t('assignments.grading.title')} state={state}>
+    <LoadedScreen
+      title={t('assignments.grading.title')}
+      state={state}
+      skeleton={<GradingSkeleton />}
+    >
       {props => <GradingView key={props.submission.id} {...props} />}
     </LoadedScreen>
   );

@@ -3,15 +3,23 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Column, IconButton, Row, StoredImage, Text } from '../../../components';
+import { Column, IconButton, Row, Skeleton, StoredImage, Text } from '../../../components';
 
 /** The height of the header, the pager, the marks field with its error, and the footer. */
 const RESERVED_HEIGHT = 490;
 const MIN_PAGE_HEIGHT = 200;
 
+function usePageHeight(): number {
+  return Math.max(useWindowDimensions().height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT);
+}
+
+export function PageSkeleton(): ReactNode {
+  return <Skeleton height={usePageHeight()} />;
+}
+
 export function PageViewer({ pageUrls }: { pageUrls: string[] }): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const height = usePageHeight();
   const [index, setIndex] = useState(0);
 
   return (
@@ -19,7 +27,7 @@ export function PageViewer({ pageUrls }: { pageUrls: string[] }): ReactNode {
       <StoredImage
         url={pageUrls[index]}
         accessibilityLabel={t('material.attachments.page', { number: index + 1 })}
-        style={{ height: Math.max(height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT) }}
+        style={{ height }}
       />
       <Row>
         <IconButton

@@ -31,8 +31,8 @@ import type { OwnHand } from './useOwnHand';
 import type { JoinedRoom } from './useRoom';
 import { useTrackSwitch } from './useTrackSwitch';
 
-/** Below this window width, at a font scale of 1, the hand's label needs the width of Leave's icon. */
-const MIN_WIDTH_FOR_LEAVE_ICON = 375;
+/** Below this window width, at a font scale of 1, the footer's labels need the width of its icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 function getHostActivity(host: RoomParticipant | undefined) {
   if (!host) {
@@ -55,6 +55,7 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
   const { t } = useTranslation();
   const userId = useProfile().id;
   const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const [isFullScreen, setIsFullScreen] = useState(false);
   const { connection, participants } = room;
   const isConnected = room.status === 'connected';
@@ -125,8 +126,13 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
       footer={
         <>
           {microphoneButton}
-          <Button {...handProps} fill icon={Hand} label={handLabel} />
-          <LeaveButton hasIcon={width / fontScale >= MIN_WIDTH_FOR_LEAVE_ICON} />
+          <Button
+            {...handProps}
+            fill
+            icon={hasIcons || !isRaised ? Hand : undefined}
+            label={handLabel}
+          />
+          <LeaveButton hasIcon={hasIcons} />
         </>
       }
     >
