@@ -1,9 +1,9 @@
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { chooseRadio, expectText, fillField, pressButton } from '../e2e/pages/common';
+import { chooseRadio, expectText, fillField, openTab, pressButton } from '../e2e/pages/common';
 import { getMediaControls, pickPhotos } from '../e2e/pages/study';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, test } from '../support/screenshots';
-import { storeAssignment } from '../support/study';
+import { storeAssignment, storeSubmission } from '../support/study';
 import { captureLoaded, captureTargetStates } from '../support/studyScreenshots';
 
 const { asha, meera } = TEST_LOGINS;
@@ -106,4 +106,44 @@ test('teacher-assignment: states', async ({ backend, openDevice, t }) => {
   await pressButton(page, /^Care plan/);
   await expectText(page, t('assignments.review.empty.submitted.message'));
   await captureLoaded(page, 'teacher-assignment-empty');
+});
+
+test('editing an assignment', async ({ backend, openDevice, t }) => {
+  const classroom = await backend.createClassroom();
+  const assignment = await storeAssignment(backend, classroom);
+  const device = await openDevice(classroom.teacher);
+  const { page } = device;
+  await pressButton(page, t('home.assignments'));
+  await pressButton(page, /^Care plan/);
+  await pressButton(page, t('common.moreActions'));
+  await pressButton(page, t('common.edit'));
+  await expectText(page, t('assignments.editor.editTitle'));
+  await capture(page, 'edit-assignment-content');
+
+  await device.goOffline();
+  await fillField(page, t('material.editor.name'), 'Care plan: heart failure');
+  await pressButton(page, t('common.save'));
+  await expectText(page, t('errors.offline'));
+  await capture(page, 'edit-assignment-offline-save');
+
+  await device.goOnline();
+  await page.getByText(t('errors.offline')).waitFor({ state: 'hidden' });
+  await backend.firestore.doc(`assignments/${assignment.id}`).delete();
+  await expectText(page, t('common.notFound.title'));
+  await capture(page, 'edit-assignment-removed');
+});
+
+// A row of the Inbox can be pressed before its assignment has loaded.
+test('grading: states', async ({ backend, openDevice, t }) => {
+  const classroom = await backend.createClassroom();
+  const assignment = await storeAssignment(backend, classroom);
+  await storeSubmission(backend, assignment, classroom.student);
+  await captureLoadStates(await openDevice(classroom.teacher), t, 'grading', {
+    async openScreen(page) {
+      await openTab(page, t('common.tabs.Inbox'));
+      await chooseRadio(page, t('home.inbox.submissions'));
+      await pressButton(page, new RegExp(`^${classroom.student.name}, `));
+    },
+    reads: new RegExp(`assignments(/|%2F)${assignment.id}`),
+  });
 });

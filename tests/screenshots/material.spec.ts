@@ -4,6 +4,7 @@ import { buildPdf, getMediaControls } from '../e2e/pages/study';
 import { BACKEND_URL_PATTERN } from '../support/browser/device';
 import { captureLoadStates } from '../support/loadStates';
 import { capture, expect, test } from '../support/screenshots';
+import { publishPdf } from '../support/study';
 import { captureTargetStates } from '../support/studyScreenshots';
 
 const { asha, meera } = TEST_LOGINS;
@@ -132,6 +133,25 @@ test('material: states', async ({ backend, openDevice, t }) => {
   await pressButton(page, t('home.material'));
   await expectText(page, t('material.empty.subjects.message'));
   await capture(page, 'material-empty');
+});
+
+test('material without a course', async ({ backend, openDevice, t }) => {
+  const { page } = await openDevice(await backend.createUser('student'));
+  await pressButton(page, t('home.material'));
+  await expectText(page, t('material.empty.noCourseMessage'));
+  await capture(page, 'material-no-course');
+});
+
+test('subject whose last file is deleted', async ({ backend, openDevice, t }) => {
+  const classroom = await backend.createClassroom();
+  const materialId = await publishPdf(backend, classroom, buildPdf(1));
+  const { page } = await openDevice(classroom.student);
+  await pressButton(page, t('home.material'));
+  await pressButton(page, /^Pharmacology/);
+  await expectText(page, 'Lab values');
+  await backend.invokeAs(classroom.teacher, 'deleteMaterial', { materialId });
+  await expectText(page, t('material.empty.subjectMessage'));
+  await capture(page, 'subject-empty');
 });
 
 test('viewer: states', ({ backend, openDevice, t }) =>

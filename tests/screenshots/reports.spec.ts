@@ -2,7 +2,7 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { chooseRadio, openTab, pressButton } from '../e2e/pages/common';
 import { toggleOptions } from '../e2e/pages/reports';
 import { captureLoadStates } from '../support/loadStates';
-import { capture, expect, test } from '../support/screenshots';
+import { capture, expect, failReads, test } from '../support/screenshots';
 import { closeTest, createPublishedTest } from '../support/testFactory';
 
 const RANKED_TITLE = 'NORCET Mock 8';
@@ -68,6 +68,10 @@ test('ranked report', async ({ openDevice, t }) => {
   await pressButton(page, t('reports.regrade.preview'));
   await expect(page.getByText(t('reports.preview.title'))).toBeVisible();
   await capture(page, 'regrade-preview');
+  await failReads(page, /regradeQuestion/);
+  await pressButton(page, t('reports.preview.confirm'));
+  await expect(page.getByText(t('errors.unknown'))).toBeInViewport();
+  await capture(page, 'regrade-failed');
 });
 
 test("a student's paper", async ({ openDevice, t }) => {

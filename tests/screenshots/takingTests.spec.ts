@@ -8,7 +8,7 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { getButton, getVisibleText, openTab, pressButton } from '../e2e/pages/common';
 import { getOption } from '../e2e/pages/takingTests';
 import type { Backend } from '../support/backend';
-import type { Device } from '../support/e2e';
+import type { Device, OpenDevice } from '../support/e2e';
 import { captureLoadStates } from '../support/loadStates';
 import { createRankedTest } from '../support/performanceFactory';
 import { capture, expect, test } from '../support/screenshots';
@@ -45,11 +45,16 @@ async function startTest(page: Page, t: TFunction, exam: Test): Promise<void> {
   await expect(getOption(page, 0)).toBeVisible();
 }
 
-/** Lets the test advance the app's clock with `page.clock.fastForward`. */
-async function installClock(device: Device): Promise<void> {
+/**
+ * Lets the test advance the app's clock with `page.clock.fastForward`. Playwright's fake `Date`
+ * ignores subclasses, so `UTCDate` reads local time: the device's time zone must be UTC.
+ */
+async function openDeviceWithClock(openDevice: OpenDevice, user: { id: string }): Promise<Device> {
+  const device = await openDevice(user, { timezoneId: 'UTC' });
   await device.page.clock.install();
   await device.restartApp();
   await device.waitForHome();
+  return device;
 }
 
 test('list', async ({ openDevice, t }) => {
@@ -199,9 +204,8 @@ test('takeover', async ({ backend, openDevice, t }) => {
 
 test('section transition', async ({ backend, openDevice, t }) => {
   const { student, exam } = await createOpenTest(backend, 'openMock');
-  const device = await openDevice(student);
+  const device = await openDeviceWithClock(openDevice, student);
   const { page } = device;
-  await installClock(device);
   await startTest(page, t, exam);
   await page.clock.fastForward(17 * MINUTE_MS + SECOND_MS);
   await capture(page, 'runner-low-time');
@@ -212,9 +216,8 @@ test('section transition', async ({ backend, openDevice, t }) => {
 
 test('time up', async ({ backend, openDevice, t }) => {
   const { student, exam } = await createOpenTest(backend, 'quiz');
-  const device = await openDevice(student);
+  const device = await openDeviceWithClock(openDevice, student);
   const { page } = device;
-  await installClock(device);
   await startTest(page, t, exam);
   await getOption(page, 0).click();
   await expect(page.getByText(t('tests.save.saved'))).toBeVisible();
@@ -230,5 +233,6 @@ test('time up', async ({ backend, openDevice, t }) => {
     .update({ startedAt: Date.now() - 10 * MINUTE_MS, deadline: Date.now() });
   await device.goOnline();
   await expect(page.getByText(t('tests.result.autoSubmittedTitle'))).toBeVisible();
+  await expect(getVisibleText(page, /, 9:00\spm$/)).toBeVisible();
   await capture(page, 'result-auto-submitted');
 });
