@@ -126,12 +126,7 @@ export function StudentRoom({ session, room, hand, onRoomFull }: StudentRoomProp
       footer={
         <>
           {microphoneButton}
-          <Button
-            {...handProps}
-            fill
-            icon={hasIcons || !isRaised ? Hand : undefined}
-            label={handLabel}
-          />
+          <Button {...handProps} fill icon={hasIcons ? Hand : undefined} label={handLabel} />
           <LeaveButton hasIcon={hasIcons} />
         </>
       }
