@@ -7,6 +7,8 @@ const MAX_REPORTED_HTML_LENGTH = 160;
 /** Describes each serious or critical axe violation on the page. */
 export async function listViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each check, to support cross-origin frames.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .include('body')
     // axe cannot run in the note viewer's frame, where scripts are off.
