@@ -1,6 +1,7 @@
 import { sumValues } from '@lamplight/domain';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../store/dialogStore';
+import { createSubmissionDrafts } from '../store/submissionDrafts';
 import { signOutUser } from '../store/userScope';
 import { useAction, type Action } from './useAction';
 import { useUserScope } from './useUserScope';
@@ -13,12 +14,15 @@ export function useSignOut(): Action<void> {
   return useAction(
     async () => {
       const unsentCount = sumValues(Object.values(scope.unsentCountStore.getState()));
-      const hasUnsentWork = unsentCount > 0;
+      const pageCount = scope.getInstance(createSubmissionDrafts).countNewPages();
+      const warnings = [
+        unsentCount > 0 && t('auth.signOut.unsent', { count: unsentCount }),
+        pageCount > 0 && t('auth.signOut.unsubmittedPages', { count: pageCount }),
+      ].filter(Boolean);
+      const hasUnsentWork = warnings.length > 0;
       const isConfirmed = await confirmAction({
         title: t('auth.signOut.title'),
-        message: hasUnsentWork
-          ? t('auth.signOut.unsent', { count: unsentCount })
-          : t('auth.signOut.message'),
+        message: hasUnsentWork ? warnings.join('\n\n') : t('auth.signOut.message'),
         confirmLabel: t(hasUnsentWork ? 'auth.signOut.anyway' : 'auth.signOut.action'),
         isDestructive: hasUnsentWork,
       });

@@ -14,6 +14,8 @@ export interface SubmissionDrafts {
   ): void;
   /** Ends the draft, and returns its pages for the outbox, which then owns their files. */
   releasePages(assignmentId: string): Attachment[];
+  /** The number of pages, in all drafts, that exist only on this device. */
+  countNewPages(): number;
 }
 
 export function createSubmissionDrafts({ storage, services }: UserScope): SubmissionDrafts {
@@ -41,5 +43,10 @@ export function createSubmissionDrafts({ storage, services }: UserScope): Submis
       pageStore.setState({ [assignmentId]: undefined });
       return pages;
     },
+
+    countNewPages: () =>
+      Object.values(pageStore.getState())
+        .flatMap(pages => pages ?? [])
+        .filter(({ file }) => file !== null).length,
   };
 }
