@@ -193,3 +193,20 @@ it("copies a course's new title to its batches", async () => {
   });
   expect(await readDocument(`batches/${batch.id}`)).toMatchObject({ courseTitle: 'RRB' });
 });
+
+it('lists as teacherless only a batch that has students and no teacher', async () => {
+  const taughtBatch = await backend.createBatch({
+    teachers: [await backend.createUser('teacher')],
+  });
+  const emptyBatch = await backend.createBatch();
+  await backend.createStudent(taughtBatch);
+  await enrolStudent(await backend.createUser('student'));
+  const { batches } = await backend.signIn(admin);
+
+  const listedBatches = await getFirstResult(batches.subscribeToTeacherlessBatches(100));
+
+  const ownBatchIds = [batch.id, taughtBatch.id, emptyBatch.id];
+  expect(listedBatches.map(({ id }) => id).filter(id => ownBatchIds.includes(id))).toEqual([
+    batch.id,
+  ]);
+});

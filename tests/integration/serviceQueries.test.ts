@@ -70,6 +70,7 @@ const READS = {
     subscribeToBatches: [['student', [batchId]]],
     subscribeToEnrolments: [['teacher', batchId, PAGE_SIZE]],
     subscribeToAllBatches: [['admin', PAGE_SIZE]],
+    subscribeToTeacherlessBatches: [['admin', PAGE_SIZE]],
     subscribeToAllCourses: [['admin', PAGE_SIZE]],
   },
   chat: {

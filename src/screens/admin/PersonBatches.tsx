@@ -1,85 +1,58 @@
-import type { UserProfile } from '@lamplight/domain';
+import type { Batch, UserProfile } from '@lamplight/domain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Plus from 'lucide-react-native/icons/plus';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  IconButton,
-  ListRow,
-  RowGroup,
-  SectionHeader,
-  Sheet,
-  StateView,
-} from '../../components';
-import { mapLoadState } from '../../hooks/loadState';
+import { IconButton, ListRow, RowGroup, SectionHeader, StateView } from '../../components';
+import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useAppScope';
 import { useBatches } from '../../hooks/useBatches';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { usePagedSubscription } from '../../hooks/useSubscription';
+import { showToast } from '../../store/toastStore';
+import { BatchPickerButton } from './BatchPickerButton';
 import { useEnrolStudent, useUnenrolStudent } from './useEnrolment';
 
 function EnrolButton({ student }: { student: UserProfile }): ReactNode {
   const { t } = useTranslation();
-  const { batches } = useServices();
   const enrolStudent = useEnrolStudent();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { state, hasMore, loadMore } = usePagedSubscription(
-    ['batchOptions'],
-    batches.subscribeToAllBatches,
-  );
 
   return (
-    <>
-      <Button
-        variant={student.batchIds.length === 0 ? 'primary' : 'secondary'}
-        icon={Plus}
-        label={t('admin.enrolment.enrolInBatch')}
-        isLoading={enrolStudent.isPending}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <Sheet
-        isVisible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('admin.enrolment.enrolInBatch')}
-      >
-        <RowGroup>
-          <StateView
-            isCompact
-            state={mapLoadState(state, options =>
-              options.filter(({ id }) => !student.batchIds.includes(id)),
-            )}
-            empty={{
-              icon: GraduationCap,
-              title: t('admin.enrolment.noOtherBatch'),
-              message: t('admin.enrolment.createBatchHint'),
-            }}
-          >
-            {options =>
-              options.map(batch => (
-                <ListRow
-                  key={batch.id}
-                  icon={GraduationCap}
-                  title={batch.name}
-                  subtitle={`${batch.courseTitle} · ${t('admin.batches.studentCount', { count: batch.studentCount })}`}
-                  onPress={() => {
-                    setIsSheetOpen(false);
-                    enrolStudent.run({
-                      batchId: batch.id,
-                      batchName: batch.name,
-                      studentId: student.id,
-                      studentName: student.name,
-                    });
-                  }}
-                />
-              ))
-            }
-          </StateView>
-        </RowGroup>
-        {hasMore && <Button variant="text" label={t('common.showMore')} onPress={loadMore} />}
-      </Sheet>
-    </>
+    <BatchPickerButton
+      label={t('admin.enrolment.enrolInBatch')}
+      currentBatchIds={student.batchIds}
+      isLoading={enrolStudent.isPending}
+      onSelect={batch =>
+        enrolStudent.run({
+          batchId: batch.id,
+          batchName: batch.name,
+          studentId: student.id,
+          studentName: student.name,
+        })
+      }
+    />
+  );
+}
+
+function AssignButton({ teacher }: { teacher: UserProfile }): ReactNode {
+  const { t } = useTranslation();
+  const { callFunction } = useServices();
+  const assignTeacher = useAction(async ({ id, courseId, name, teacherIds }: Batch) => {
+    await callFunction('saveBatch', {
+      batchId: id,
+      courseId,
+      name,
+      teacherIds: [...teacherIds, teacher.id],
+    });
+    showToast(t('admin.person.batchAssigned', { name: teacher.name, batchName: name }));
+  });
+
+  return (
+    <BatchPickerButton
+      label={t('admin.person.assignBatch')}
+      currentBatchIds={teacher.batchIds}
+      isLoading={assignTeacher.isPending}
+      onSelect={assignTeacher.run}
+    />
   );
 }
 
@@ -137,7 +110,7 @@ export function PersonBatches({ person }: { person: UserProfile }): ReactNode {
           }
         </StateView>
       </RowGroup>
-      {isStudent && <EnrolButton student={person} />}
+      {isStudent ? <EnrolButton student={person} /> : <AssignButton teacher={person} />}
     </>
   );
 }

@@ -19,6 +19,8 @@ import { useServices } from '../../hooks/useAppScope';
 import { useFetch } from '../../hooks/useFetch';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { radii } from '../../theme';
+import { FirstBatchNotice } from '../admin/FirstBatchNotice';
+import { TeacherlessBatchesRow } from '../admin/TeacherlessBatchesRow';
 import { UnenrolledStudentsRow } from '../admin/UnenrolledStudentsRow';
 import { DeletionRequestsRow } from '../deletion/DeletionRequestsRow';
 import { AdminFeeRows } from '../fees/AdminFeeRows';
@@ -60,6 +62,7 @@ export function AdminHomeScreen(): ReactNode {
   return (
     <Screen header={<HomeHeader />}>
       <ScrollContent>
+        <FirstBatchNotice />
         <PeopleCounts />
         <Shortcuts
           shortcuts={[
@@ -89,6 +92,7 @@ export function AdminHomeScreen(): ReactNode {
             <UnenrolledStudentsRow />
             <AdminFeeRows />
             <DeletionRequestsRow />
+            <TeacherlessBatchesRow />
           </RowGroup>
         </SectionGroup>
       </ScrollContent>

@@ -12,6 +12,8 @@ export interface BatchService {
   subscribeToEnrolments(batchId: string, maxCount: number): Subscription<Enrolment[]>;
   /** For admins. */
   subscribeToAllBatches(maxCount: number): Subscription<Batch[]>;
+  /** The batches that have students and no teacher. For admins. */
+  subscribeToTeacherlessBatches(maxCount: number): Subscription<Batch[]>;
   /** For admins. */
   subscribeToAllCourses(maxCount: number): Subscription<Course[]>;
 }
@@ -41,6 +43,16 @@ export function createBatchService({ firestore }: FirebaseClient): BatchService 
 
     subscribeToAllBatches: maxCount =>
       subscribeToQuery(query(collection(firestore, 'batches'), orderBy('name'), limit(maxCount))),
+
+    subscribeToTeacherlessBatches: maxCount =>
+      subscribeToQuery(
+        query(
+          collection(firestore, 'batches'),
+          where('teacherIds', '==', []),
+          where('studentCount', '>', 0),
+          limit(maxCount),
+        ),
+      ),
 
     subscribeToAllCourses: maxCount =>
       subscribeToQuery(query(collection(firestore, 'courses'), orderBy('title'), limit(maxCount))),
