@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@lamplight/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { getLoadedData } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useServerTime } from '../../hooks/useServerTime';
+import { useServerTimeAt } from '../../hooks/useScheduledServerTime';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
 import { useDraftList } from './useDrafts';
@@ -24,11 +23,11 @@ export function TeacherTestRows(): ReactNode {
   const { tests } = useServices();
   const { batchIds } = useProfile();
   const startNewTest = useNewTest();
-  const currentTime = useServerTime(MINUTE_MS);
   const draft = getLoadedData(useDraftList(1).state)?.[0];
   const testsState = useSubscription(['unclosedTests', batchIds], () =>
     tests.subscribeToUnclosedTests(batchIds, MAX_TEST_ROW_COUNT),
   );
+  const currentTime = useServerTimeAt(getLoadedData(testsState)?.map(test => test.opensAt) ?? []);
 
   return (
     <>

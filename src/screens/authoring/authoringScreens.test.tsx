@@ -1,4 +1,4 @@
-import { AppError, HOUR_MS } from '@lamplight/domain';
+import { AppError, HOUR_MS, SECOND_MS } from '@lamplight/domain';
 import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
@@ -248,6 +248,26 @@ describe('a published test', () => {
     });
     press('Upcoming 1', 'radio');
     expect(screen.getAllByText(/mock$/).map(text => text.props.children)).toEqual(['Later mock']);
+  });
+
+  it('is listed as open as soon as it is published', async () => {
+    let testsObserver;
+    function subscribeToTests(observer) {
+      testsObserver = observer;
+      return createConstantSubscription([])(observer);
+    }
+    await renderWithServices(<TeacherTestsScreen />, {
+      profile: PROFILE,
+      services: {
+        tests: { subscribeToBatchTests: () => subscribeToTests },
+        testDrafts: { subscribeToDrafts: () => createConstantSubscription([]) },
+      },
+    });
+    act(() => jest.advanceTimersByTime(2 * SECOND_MS));
+
+    act(() => testsObserver.onData([{ ...TEST, opensAt: Date.now() - SECOND_MS }]));
+
+    expect(screen.getByRole('radio', { name: 'Open 1' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,8 +1,8 @@
-import { getTestAvailability, MINUTE_MS, type Test, type TestDraft } from '@lamplight/domain';
+import { getTestAvailability, type Test, type TestDraft } from '@lamplight/domain';
 import { useEffect } from 'react';
 import { getLoadedData, type LoadState } from '../../../hooks/loadState';
 import { useServices } from '../../../hooks/useAppScope';
-import { useServerTime } from '../../../hooks/useServerTime';
+import { useServerTimeAt } from '../../../hooks/useScheduledServerTime';
 import { usePagedSubscription, type PagedState } from '../../../hooks/useSubscription';
 import { useProfile } from '../../../hooks/useUserScope';
 import { useDraftList } from '../useDrafts';
@@ -57,12 +57,12 @@ function toListState(
 export function useTeacherTests(filter: TestFilter): TeacherTests {
   const { tests } = useServices();
   const { batchIds } = useProfile();
-  const currentTime = useServerTime(MINUTE_MS / 4);
   const draftPage = useDraftList();
   const testPage = usePagedSubscription(['batchTests', batchIds], maxCount =>
     tests.subscribeToBatchTests(batchIds, maxCount),
   );
   const loadedTests = getLoadedData(testPage.state) ?? [];
+  const currentTime = useServerTimeAt(loadedTests.flatMap(test => [test.opensAt, test.closesAt]));
   const groups = groupItems(loadedTests, getLoadedData(draftPage.state) ?? [], currentTime);
 
   // The tests come by closing time, so the open and upcoming ones are complete at the first result.
