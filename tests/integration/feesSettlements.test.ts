@@ -93,6 +93,16 @@ describe('undoSettlement', () => {
     expect(await getInvoice()).toEqual(unpaidInvoice);
   });
 
+  it('withdraws the notification of the payment', async () => {
+    const { settleInvoice, undoSettlement, student } = await createScenario();
+    await settleInvoice();
+    await deliverPendingEvents(backend);
+
+    await undoSettlement();
+
+    expect(await listFeed(backend, student, 'payment_succeeded')).toEqual([]);
+  });
+
   it('refuses an invoice that the webhook marked paid', async () => {
     const { undoSettlement, createOrder } = await createScenario();
     await reportPayment(backend, 'succeeded', await createOrder());

@@ -2,6 +2,7 @@ import { AppError, type Invoice } from '@lamplight/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getDocument } from '../common/documents';
 import type { CallableHandler } from '../common/types';
+import { withdrawNotifications } from '../notifications/feedItems';
 import { assertOpen, getInvoiceReference } from './invoiceDocuments';
 import { allocateReceiptNumber, notifyPayers } from './receipts';
 
@@ -27,9 +28,10 @@ export const settleInvoice: CallableHandler<'settleInvoice'> = (
 };
 
 /** Makes a settled invoice unpaid. Its receipt number is not used again. */
-export const undoSettlement: CallableHandler<'undoSettlement'> = ({ firestore }, { invoiceId }) => {
+export const undoSettlement: CallableHandler<'undoSettlement'> = async (context, { invoiceId }) => {
+  const { firestore } = context;
   const reference = getInvoiceReference(firestore, invoiceId);
-  return firestore.runTransaction(async transaction => {
+  await firestore.runTransaction(async transaction => {
     const { status } = await getDocument<Invoice>(reference, transaction);
     if (status !== 'settled') {
       throw new AppError('invoice_not_settled', `status must be settled, received ${status}`);
@@ -41,4 +43,5 @@ export const undoSettlement: CallableHandler<'undoSettlement'> = ({ firestore },
       settlement: FieldValue.delete(),
     });
   });
+  await withdrawNotifications(context, invoiceId, ['payment_succeeded']);
 };
