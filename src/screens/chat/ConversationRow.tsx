@@ -80,7 +80,7 @@ export function ConversationRow({ conversation, isCompact }: ConversationRowProp
               </Text>
             )}
           </Row>
-          {!isCompact && (
+          {!isCompact && relation !== '' && (
             <Text variant="caption" color="accent" numberOfLines={1}>
               {relation}
             </Text>

@@ -6,12 +6,15 @@ import {
   type ChatRole,
   type ChatThread,
 } from '@lamplight/domain';
+import { useTranslation } from 'react-i18next';
 import { combineLoadStates, mapLoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useBatches } from '../../hooks/useBatches';
 import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useOutboxItems } from '../../hooks/useOutbox';
 import type { PagedState } from '../../hooks/useSubscription';
 import { useProfile } from '../../hooks/useUserScope';
+import { messageSender } from '../../store/outbox/chatSenders';
 import { useCachedPages } from './useCachedPages';
 import { useChatRole } from './useChatRole';
 
@@ -48,8 +51,24 @@ function buildConversations(
   return [...conversations.values()];
 }
 
+/** Keeps a failed message reachable when its thread does not exist and its partner is not listed. */
+function addFailedConversations(
+  conversations: Conversation[],
+  failedThreadIds: string[],
+  partnerName: string,
+): Conversation[] {
+  const unlistedIds = [...new Set(failedThreadIds)].filter(
+    threadId => !conversations.some(({ id }) => id === threadId),
+  );
+  return [
+    ...conversations,
+    ...unlistedIds.map(id => ({ id, partnerName, thread: null, batches: [] })),
+  ];
+}
+
 /** The threads by latest activity, followed by the other teachers of a parent's wards. */
 export function useConversations(): PagedState<Conversation> {
+  const { t } = useTranslation();
   const { chat } = useServices();
   const { id: userId, wardBatchIds } = useProfile();
   const role = useChatRole();
@@ -59,11 +78,18 @@ export function useConversations(): PagedState<Conversation> {
     THREAD_PAGE_SIZE,
   );
   const batches = useOfflineCopy('wardBatches', useBatches(wardBatchIds));
+  const failedThreadIds = useOutboxItems(messageSender)
+    .filter(item => item.failure)
+    .map(item => item.queueId);
 
   return {
     ...paging,
     state: mapLoadState(combineLoadStates({ threads, batches }), data =>
-      buildConversations(userId, role, data.threads, data.batches),
+      addFailedConversations(
+        buildConversations(userId, role, data.threads, data.batches),
+        failedThreadIds,
+        t(`common.roles.${getPartnerRole(role)}`),
+      ),
     ),
   };
 }
