@@ -1,7 +1,7 @@
 import type { Doubt, DoubtReply } from '@lamplight/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, StateView, Text } from '../../../components';
+import { Button, Notice, StateView, Text } from '../../../components';
 import { UnsentStatus } from '../../../components/attachments/UnsentItem';
 import { getLoadedData, mapLoadState } from '../../../hooks/loadState';
 import { useServices } from '../../../hooks/useAppScope';
@@ -47,6 +47,9 @@ export function ReplyList({ doubt, onLastReplyChange }: ReplyListProps): ReactNo
     replies.filter(reply => !unsentItems.some(item => item.id === reply.id)).reverse(),
   );
 
+  // Deleting a teacher deletes their replies, and leaves the doubt's status.
+  const isAnswerDeleted = doubt.status === 'answered' && getLoadedData(page.state)?.length === 0;
+
   const lastReplyId = (unsentItems.at(-1) ?? getLoadedData(state)?.at(-1))?.id;
   const reportChange = useEffectEvent(onLastReplyChange);
   useEffect(() => {
@@ -57,6 +60,7 @@ export function ReplyList({ doubt, onLastReplyChange }: ReplyListProps): ReactNo
 
   return (
     <>
+      {isAnswerDeleted && <Notice message={t('doubts.thread.answerDeleted')} />}
       {page.hasMore && (
         <Button variant="text" label={t('doubts.thread.earlier')} onPress={page.loadMore} />
       )}
