@@ -1,9 +1,19 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { SECOND_MS } from '@lamplight/domain';
 import { fetchEmailLinks, type EmailLink } from '../../emailLinks';
+import { TEST_PASSWORD } from '../../testLogins';
 import { address } from '../tab';
 
-const LINK_LABELS = { VERIFY_EMAIL: 'Verify', PASSWORD_RESET: 'Reset the password of' };
+function EmailAnchor({ requestType, email, oobLink }: EmailLink): ReactNode {
+  const isReset = requestType === 'PASSWORD_RESET';
+  // The Auth emulator has no reset form. It takes the new password as a query parameter.
+  const url = isReset ? `${oobLink}&newPassword=${TEST_PASSWORD}` : oobLink;
+  return (
+    <a href={url} target="_blank" rel="noopener">
+      {isReset ? `Reset the password of ${email} to “${TEST_PASSWORD}”` : `Verify ${email}`}
+    </a>
+  );
+}
 
 export function LastEmailControl(): ReactNode {
   const [link, setLink] = useState<EmailLink>();
@@ -23,13 +33,7 @@ export function LastEmailControl(): ReactNode {
   return (
     <section>
       <h2>Last email</h2>
-      {link ? (
-        <a href={link.oobLink} target="_blank" rel="noopener">
-          {LINK_LABELS[link.requestType]} {link.email}
-        </a>
-      ) : (
-        <p>No link is waiting.</p>
-      )}
+      {link ? <EmailAnchor {...link} /> : <p>No link is waiting.</p>}
     </section>
   );
 }
