@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { mapLoadState } from '../../hooks/loadState';
 import { useServices } from '../../hooks/useAppScope';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../hooks/useTimeAgoFormatter';
 import { usePagedSubscription, type PagedState } from '../../hooks/useSubscription';
 
 const SEARCH_DELAY_MS = 150;
@@ -30,7 +30,7 @@ export function useDirectory(
 ): PagedState<DirectoryEntry> & { isSearching: boolean } {
   const { t } = useTranslation();
   const { people } = useServices();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const searchToken = useDebouncedValue(toSearchToken(searchText), SEARCH_DELAY_MS);
   const isSearching = searchToken !== '';
 

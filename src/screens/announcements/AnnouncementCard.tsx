@@ -2,7 +2,7 @@ import type { Announcement } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Row, Text } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../hooks/useTimeAgoFormatter';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { CATEGORY_STYLES } from './categoryStyles';
 
@@ -14,7 +14,7 @@ export function CategoryBadge({ category }: Pick<Announcement, 'category'>): Rea
 export function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactNode {
   const { id, category, title, body, authorName, createdAt } = announcement;
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const { navigate } = useMainNavigation();
   const time = formatTimeAgo(createdAt);
 

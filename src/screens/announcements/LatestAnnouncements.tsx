@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, SectionHeader, StateView } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../hooks/useTimeAgoFormatter';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useProfile } from '../../hooks/useUserScope';
 import { CATEGORY_STYLES } from './categoryStyles';
@@ -13,7 +13,7 @@ const LATEST_COUNT = 3;
 
 export function LatestAnnouncements(): ReactNode {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const { navigate } = useMainNavigation();
   const isTeacher = useProfile().role === 'teacher';
   const { state } = useAnnouncements(null, LATEST_COUNT);

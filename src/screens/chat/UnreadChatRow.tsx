@@ -7,13 +7,13 @@ import {
   WaitingWorkRow,
 } from '../../components/study/WaitingWorkRow';
 import { mapLoadState } from '../../hooks/loadState';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../hooks/useTimeAgoFormatter';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUserScope } from '../../hooks/useUserScope';
 
 export function UnreadChatRow(): ReactNode {
   const { t } = useTranslation();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const { services, userId } = useUserScope();
   const state = useSubscription([userId], () =>
     services.chat.subscribeToUnreadThreads(userId, MAX_WAITING_COUNT),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Column, Icon, Row, Skeleton, StoredImage, Text } from '../../components';
 import { getSubjectStyle } from '../../components/study/subjectStyles';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../hooks/useTimeAgoFormatter';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { getDoubtSummary } from './doubtText';
@@ -23,7 +23,7 @@ export function DoubtCard({ doubt, byline }: DoubtCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useMainNavigation();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const subject = t(`doubts.subjects.${doubt.subject}`);
   const summary = getDoubtSummary(t, doubt);
   const timeAgo = formatTimeAgo(doubt.updatedAt);

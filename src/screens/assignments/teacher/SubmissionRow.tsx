@@ -2,7 +2,7 @@ import type { Submission } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, ListRow, Row } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useTimeAgoFormatter } from '../../../hooks/useTimeAgoFormatter';
 import { useMainNavigation } from '../../../hooks/useMainNavigation';
 import { Marks } from '../Marks';
 
@@ -21,7 +21,7 @@ export function SubmissionRow({
 }: SubmissionRowProps): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
-  const { formatTimeAgo } = useFormatters();
+  const formatTimeAgo = useTimeAgoFormatter();
   const { assignmentId, studentId, studentName, pageUrls, submittedAt, late, marks } = submission;
   const pageCount = t('assignments.pageCount', { count: pageUrls.length });
   const subtitle = [assignmentTitle, `${pageCount} · ${formatTimeAgo(submittedAt)}`]
