@@ -13,8 +13,9 @@ const QUESTIONS = questionBank
 
 async function openMockDraft({ backend, openDevice, t }, questions = QUESTIONS) {
   const teacher = await backend.createUser('teacher');
-  const batch = await backend.createBatch({ name: 'NORCET Morning', teachers: [teacher] });
-  await backend.createBatch({ name: 'NORCET Evening', teachers: [teacher] });
+  // Other specs find the seeded batches by name, so these names must differ from theirs.
+  const batch = await backend.createBatch({ name: 'Target Morning', teachers: [teacher] });
+  await backend.createBatch({ name: 'Target Evening', teachers: [teacher] });
   await backend.createStudents(batch, 12);
   const draft = buildDraft(teacher.id, { title: TITLE, batchId: batch.id, questions });
   const draftReference = await backend.firestore
@@ -96,7 +97,7 @@ test('editor', async ({ backend, openDevice, t }) => {
   await pressButton(page, t('common.close'));
   await pressButton(page, t('authoring.publish.start'));
   await capture(page, 'publish-content');
-  await page.getByRole('checkbox', { name: 'NORCET Evening' }).click();
+  await page.getByRole('checkbox', { name: 'Target Evening' }).click();
   await capture(page, 'publish-batches');
   await device.goOffline();
   await pressButton(page, t('authoring.publish.confirm'));
