@@ -26,6 +26,7 @@ import { DeletionRequestsRow } from '../deletion/DeletionRequestsRow';
 import { AdminFeeRows } from '../fees/AdminFeeRows';
 import { HomeHeader } from './HomeHeader';
 import { Shortcuts } from './Shortcuts';
+import { useHasBeenOnline } from './useHasBeenOnline';
 
 const COUNTED_ROLES = ['student', 'teacher', 'parent'] as const;
 
@@ -58,12 +59,13 @@ function PeopleCounts(): ReactNode {
 export function AdminHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useMainNavigation();
+  const hasBeenOnline = useHasBeenOnline();
 
   return (
     <Screen header={<HomeHeader />}>
       <ScrollContent>
-        <FirstBatchNotice />
-        <PeopleCounts />
+        {hasBeenOnline && <FirstBatchNotice />}
+        {hasBeenOnline && <PeopleCounts />}
         <Shortcuts
           shortcuts={[
             {
@@ -87,14 +89,18 @@ export function AdminHomeScreen(): ReactNode {
           ]}
         />
         <SectionHeader title={t('home.waiting')} />
-        <SectionGroup>
-          <RowGroup>
-            <UnenrolledStudentsRow />
-            <AdminFeeRows />
-            <DeletionRequestsRow />
-            <TeacherlessBatchesRow />
-          </RowGroup>
-        </SectionGroup>
+        {hasBeenOnline ? (
+          <SectionGroup>
+            <RowGroup>
+              <UnenrolledStudentsRow />
+              <AdminFeeRows />
+              <DeletionRequestsRow />
+              <TeacherlessBatchesRow />
+            </RowGroup>
+          </SectionGroup>
+        ) : (
+          <StateView state={{ status: 'offline' }}>{() => null}</StateView>
+        )}
       </ScrollContent>
     </Screen>
   );
