@@ -84,3 +84,13 @@ export function CardSkeleton({ count = 1 }: { count?: number }): ReactNode {
     </Card>
   ));
 }
+
+/** In the shape of a form: a label above each field. */
+export function FormSkeleton({ fieldHeights }: { fieldHeights: number[] }): ReactNode {
+  return fieldHeights.map((height, index) => (
+    <Column key={index} gap="sm">
+      <Skeleton width={96} />
+      <Skeleton height={height} />
+    </Column>
+  ));
+}

@@ -2,7 +2,7 @@ import { MAX_ANNOUNCEMENT_BATCH_COUNT } from '@lamplight/domain';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Screen, ScreenHeader, ScrollContent, Skeleton, StateView } from '../../components';
+import { FormSkeleton, Screen, ScreenHeader, ScrollContent, StateView } from '../../components';
 import { LoadedScreen } from '../../components/screen/LoadedScreen';
 import { useServices } from '../../hooks/useAppScope';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -13,15 +13,6 @@ import { useAnnouncement } from './useAnnouncements';
 
 /** The categories, the title, the text and the batches. */
 const FIELD_HEIGHTS = [80, 52, 104, 160];
-
-function FormSkeleton(): ReactNode {
-  return FIELD_HEIGHTS.map(height => (
-    <Column key={height} gap="sm">
-      <Skeleton width={96} />
-      <Skeleton height={height} />
-    </Column>
-  ));
-}
 
 export function NewAnnouncementScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +29,7 @@ export function NewAnnouncementScreen(): ReactNode {
   return (
     <StateView
       state={state}
-      skeleton={<FormSkeleton />}
+      skeleton={<FormSkeleton fieldHeights={FIELD_HEIGHTS} />}
       empty={{
         icon: GraduationCap,
         title: t('announcements.form.noBatches.title'),

@@ -1,6 +1,7 @@
 import { materialDetailsSchema } from '@lamplight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSkeleton } from '../../../components';
 import { LoadedScreen } from '../../../components/screen/LoadedScreen';
 import { combineLoadStates, getLoadedData, mapLoadState } from '../../../hooks/loadState';
 import { useServices } from '../../../hooks/useAppScope';
@@ -8,6 +9,9 @@ import { useFetch } from '../../../hooks/useFetch';
 import type { ScreenProps } from '../../../navigation/types';
 import { useMaterial } from '../useMaterial';
 import { MaterialEditor } from './MaterialEditor';
+
+/** The title, the subject, the topic and the text. */
+const FIELD_HEIGHTS = [52, 52, 52, 160];
 
 export function EditMaterialScreen({ route }: ScreenProps<'EditMaterial'>): ReactNode {
   const { materialId } = route.params;
@@ -26,7 +30,11 @@ export function EditMaterialScreen({ route }: ScreenProps<'EditMaterial'>): Reac
   );
 
   return (
-    <LoadedScreen title={t('material.editor.title')} state={state}>
+    <LoadedScreen
+      title={t('material.editor.title')}
+      state={state}
+      skeleton={<FormSkeleton fieldHeights={FIELD_HEIGHTS} />}
+    >
       {({ material, text }) => (
         <MaterialEditor
           defaultValues={{ ...materialDetailsSchema.parse(material), text }}
