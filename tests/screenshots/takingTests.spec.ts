@@ -21,7 +21,7 @@ async function createOpenTest(
   settings: Partial<Test> = {},
 ) {
   const batch = await backend.createBatch();
-  const student = await backend.createStudent(batch, { name: 'Asha Verma' });
+  const student = await backend.createStudent(batch, { name: 'Isha Menon' });
   const schedule = scheduleCurrentTests(Date.now())[name];
   const { slug, questionCount, subject, marks, ...scheduledSettings } = schedule;
   const exam = await createPublishedTest(backend.firestore, {
