@@ -40,7 +40,12 @@ test('list states', async ({ backend, openDevice, t }) => {
 });
 
 test('thread states', async ({ backend, openDevice, t }) => {
-  const { parent, teacher, student, participants, unlinkWard } = await createChatScenario(backend);
+  // Other specs find the seeded users by name, so these names must differ from theirs.
+  const { parent, teacher, student, participants, unlinkWard } = await createChatScenario(backend, {
+    teacherName: 'Leela Thomas',
+    studentName: 'Asha Pillai',
+    parentName: 'Geeta Pillai',
+  });
   const device = await openDevice(parent);
   const { page } = device;
   await captureLoadStates(device, t, 'thread', {

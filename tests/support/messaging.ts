@@ -39,12 +39,15 @@ export async function listFeed(
 }
 
 /** Creates a classroom whose student has a linked parent. */
-export async function createChatScenario(backend: Backend) {
-  const teacher = await backend.createUser('teacher', { name: 'Meera Nair' });
+export async function createChatScenario(
+  backend: Backend,
+  { teacherName = 'Meera Nair', studentName = 'Asha Verma', parentName = 'Sunita Verma' } = {},
+) {
+  const teacher = await backend.createUser('teacher', { name: teacherName });
   const batch = await backend.createBatch({ teachers: [teacher] });
-  const student = await backend.createStudent(batch, { name: 'Asha Verma' });
+  const student = await backend.createStudent(batch, { name: studentName });
   const { parent, unlinkWard } = await createLinkedParent(backend, [student], {
-    name: 'Sunita Verma',
+    name: parentName,
   });
   const participants = { parentId: parent.id, teacherId: teacher.id };
   const threadId = getThreadId(participants);
