@@ -6,6 +6,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** For a screen that is dark in both themes. */
+  isDark?: boolean;
 }
 
 interface DialogState {

@@ -1,28 +1,26 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { closeDialog, useDialogStore } from '../../store/dialogStore';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { closeDialog, useDialogStore, type Confirmation } from '../../store/dialogStore';
+import { createThemedStyles, radii, spacing, ThemeProvider, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
-/** Shows the dialog that `confirmAction` requests. */
-export function DialogHost(): ReactNode {
+function Dialog({
+  confirmation,
+  isVisible,
+}: {
+  confirmation: Confirmation;
+  isVisible: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { confirmation, resolve } = useDialogStore();
-
-  useEffect(() => () => closeDialog(false), []);
-
-  if (confirmation === null) {
-    return null;
-  }
   const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
   return (
     <Overlay
-      isVisible={resolve !== null}
+      isVisible={isVisible}
       onClose={() => closeDialog(false)}
       accessibilityLabel={title}
       position="center"
@@ -49,6 +47,22 @@ export function DialogHost(): ReactNode {
         </Column>
       </ScrollView>
     </Overlay>
+  );
+}
+
+/** Shows the dialog that `confirmAction` requests. */
+export function DialogHost(): ReactNode {
+  const { colorScheme } = useTheme();
+  const { confirmation, resolve } = useDialogStore();
+
+  useEffect(() => () => closeDialog(false), []);
+
+  return (
+    confirmation && (
+      <ThemeProvider colorScheme={confirmation.isDark ? 'dark' : colorScheme}>
+        <Dialog confirmation={confirmation} isVisible={resolve !== null} />
+      </ThemeProvider>
+    )
   );
 }
 

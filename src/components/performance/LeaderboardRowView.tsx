@@ -38,6 +38,7 @@ export function useRowLabels({ row, isHighlighted }: LeaderboardRowProps): RowLa
     rank: row.rank,
     name,
     score: formatScore(row.score),
+    count: row.score,
   });
   return {
     name,

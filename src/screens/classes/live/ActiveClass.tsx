@@ -27,6 +27,7 @@ function useHostLeaveGuard(isHosting: boolean): void {
       message: t('classes.host.leaveMessage'),
       confirmLabel: t('classes.live.leave'),
       cancelLabel: t('classes.host.keepTeaching'),
+      isDark: true,
     });
     if (canLeave) {
       navigation.dispatch(data.action);

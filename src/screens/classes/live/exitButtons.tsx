@@ -43,6 +43,7 @@ export function EndClassButton({ sessionId }: { sessionId: string }): ReactNode 
       confirmLabel: t('classes.host.endConfirm'),
       cancelLabel: t('classes.host.keepTeaching'),
       isDestructive: true,
+      isDark: true,
     });
     if (isConfirmed) {
       endSession.run();

@@ -24,6 +24,7 @@ export function useTrackSwitch(
         title: t(`classes.tracks.${kind}.denied`),
         message: t('errors.room_capture_denied'),
         confirmLabel: t('common.openSettings'),
+        isDark: true,
       });
       if (shouldOpenSettings) {
         await deviceSettings.openAppSettings();
