@@ -10,6 +10,9 @@ function scrollToTop(locator: Locator) {
   return locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
 }
 
+/** In Hindi, the row's title is also the start of "See all". */
+const getAllStudentsName = t => new RegExp(`^${t('performance.batch.filters.all')}, `);
+
 test('student', async ({ openDevice, t }) => {
   const { page } = await openDevice(TEST_LOGINS.asha);
   const chart = page.getByRole('img', { name: /\d/ });
@@ -52,7 +55,7 @@ test('teacher', async ({ openDevice, t }) => {
   await capture(page, 'batch');
   await scrollToTop(page.getByRole('heading', { name: t('performance.batch.filters.missing') }));
   await capture(page, 'batch-subjects');
-  await pressButton(page, new RegExp(`^${t('performance.batch.filters.all')}, `));
+  await pressButton(page, getAllStudentsName(t));
   await expect(page.getByRole('button', { name: /^Asha Verma/ })).toBeVisible();
   await capture(page, 'batch-students');
   await pressButton(page, /^Asha Verma/);
@@ -95,7 +98,7 @@ test('batch without results', async ({ backend, openDevice, t }) => {
   await capture(page, 'batch-empty');
 
   await storeScoreHistory(backend, { batchId: batch.id, student, classmates: [], testCount: 1 });
-  await pressButton(page, new RegExp(`^${t('performance.batch.filters.all')}, `));
+  await pressButton(page, getAllStudentsName(t));
   await page.getByRole('radio', { name: t('performance.batch.filters.slipping') }).click();
   await expect(
     page.getByRole('heading', { name: t('performance.batch.empty.slipping.title') }),
@@ -130,7 +133,7 @@ test('batch states', async ({ openDevice, t }) => {
 });
 
 test('batch students states', async ({ openDevice, t }) => {
-  const name = t('performance.batch.filters.all');
+  const name = getAllStudentsName(t);
   await captureLoadStates(await openDevice(TEST_LOGINS.meera), t, 'batch-students', {
     async openParent(page) {
       await pressButton(page, t('home.performance'));
